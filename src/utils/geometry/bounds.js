@@ -1,0 +1,40 @@
+/** Wraps a longitude, or a difference of longitudes, into [-180, 180]. */
+export function wrapLongitude(lng) {
+  return lng - 360 * Math.round(lng / 360);
+}
+
+/**
+ * Returns `{ south, west, north, east }` of a non-empty path. `west` is in [-180, 180] and `east >= west`, so `east`
+ * exceeds 180 when the path crosses the antimeridian.
+ */
+export function computeBounds(points) {
+  let south = Infinity;
+  let north = -Infinity;
+  let west = Infinity;
+  let east = -Infinity;
+  let unwrappedLng = points[0].lng;
+  for (const { lat, lng } of points) {
+    unwrappedLng = lng + 360 * Math.round((unwrappedLng - lng) / 360);
+    south = Math.min(south, lat);
+    north = Math.max(north, lat);
+    west = Math.min(west, unwrappedLng);
+    east = Math.max(east, unwrappedLng);
+  }
+  const offsetDeg = wrapLongitude(west) - west;
+  return { south, west: west + offsetDeg, north, east: east + offsetDeg };
+}
+
+/** Returns the bounds that enclose every item of the non-empty `boundsList`. */
+export function mergeBounds(boundsList) {
+  return computeBounds(
+    boundsList.flatMap(({ south, west, north, east }) => [
+      { lat: south, lng: west },
+      { lat: south, lng: (west + east) / 2 },
+      { lat: north, lng: east },
+    ]),
+  );
+}
+
+export function computeBoundsCenter({ south, west, north, east }) {
+  return { lat: (south + north) / 2, lng: wrapLongitude((west + east) / 2) };
+}
