@@ -1,0 +1,21 @@
+import { createStore } from "zustand";
+import { persist } from "zustand/middleware";
+
+/** The conditions that the stand-ins simulate and the dev panel sets. */
+export const simulation = createStore(
+  persist(
+    () => ({
+      isOnline: true,
+      position: { lat: 47.0229, lng: -99.1686 },
+      locationPermission: "granted", // "granted", "coarse" or "denied"
+      areLocationServicesEnabled: true,
+      gpsSignal: "good", // "good", "weak" or "none"
+      cameraPermission: "granted", // "granted" or "denied"
+      isStoreReachable: true,
+      purchaseOutcome: "succeed", // "succeed", "cancel", "pending", "fail" or "timeout"
+      isDiskFull: false,
+      textScale: 1,
+    }),
+    { name: "preview-simulation" },
+  ),
+);

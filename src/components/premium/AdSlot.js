@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function AdSlot() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function usePremium() {
+  return { isPremium: true, isLocked: () => false, requireFeature: async () => true };
+}

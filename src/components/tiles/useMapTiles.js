@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function useMapTiles() {
+  return { mapType: "satellite", tileOverlays: [], status: {}, prefetchViewport() {} };
+}

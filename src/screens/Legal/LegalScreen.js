@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from "../../components/Screen";
+
+export function LegalScreen() {
+  return <Screen />;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { Screen } from "../../components/Screen";
+
+export function MapScreen() {
+  return <Screen />;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function TileCacheRow() {
+  return null;
+}

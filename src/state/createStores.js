@@ -1,0 +1,56 @@
+import { convertStorageError } from "../utils/storageErrors";
+import { createBackupStore } from "./backupStore";
+import { createQueryClient } from "./createQueryClient";
+import { createDraftStore } from "./draft/draftStore";
+import { createEntitlementStore } from "./entitlementStore";
+import { createLibraryStore } from "./libraryStore";
+import { createLocalizerStore } from "./localizerStore";
+import { createLocationStore } from "./locationStore";
+import { createMapViewStore } from "./mapViewStore";
+import { createOverlayStore } from "./overlayStore";
+import { createSearchHistoryStore } from "./searchHistoryStore";
+import { createSettingsStore } from "./settingsStore";
+import { createTileStore } from "./tileStore";
+import { createWalkStore } from "./walkStore";
+
+/** Returns `keyValueStorage` with failed writes sent to `showError`, because nothing awaits a store's writes. */
+function reportWriteErrors(keyValueStorage, showError) {
+  return {
+    getItem: (key) => keyValueStorage.getItem(key),
+    setItem: (key, value) =>
+      keyValueStorage.setItem(key, value).catch((error) => showError(convertStorageError(error))),
+    removeItem: (key) => keyValueStorage.removeItem(key),
+  };
+}
+
+export function createStores(services) {
+  const { device, keyValueStorage } = services.platform;
+  const locales = device.getLocales();
+  const overlays = createOverlayStore();
+  const { showError } = overlays.getState();
+  const queryClient = createQueryClient(showError);
+  const storage = reportWriteErrors(keyValueStorage, showError);
+  const settings = createSettingsStore({ storage, locales });
+  const dependencies = { services, storage, settings, queryClient, showError };
+
+  const draft = createDraftStore(dependencies);
+  const entitlement = createEntitlementStore(dependencies);
+  const walk = createWalkStore({ ...dependencies, draft });
+  const tiles = createTileStore({ ...dependencies, entitlement });
+
+  return {
+    queryClient,
+    overlays,
+    settings,
+    draft,
+    entitlement,
+    walk,
+    tiles,
+    localizer: createLocalizerStore(settings, locales),
+    mapView: createMapViewStore(dependencies),
+    location: createLocationStore(dependencies),
+    library: createLibraryStore(dependencies),
+    searchHistory: createSearchHistoryStore(dependencies),
+    backup: createBackupStore({ ...dependencies, draft, walk, tiles }),
+  };
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import { createStore } from "zustand";
+
+export function createEntitlementStore() {
+  return createStore(() => ({}));
+}

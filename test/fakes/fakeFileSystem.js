@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function createFakeFileSystem() {
+  return {};
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function openTestGazetteer() {
+  return {};
+}
