@@ -1,0 +1,10 @@
+export const CELL_SIZE_RANGE_M = { min: 1, max: 10_000 };
+export const ANGLE_RANGE_DEG = { min: 0, max: 359 };
+export const SHARE_COUNT_RANGE = { min: 2, max: 50 };
+export const MAX_CELL_COUNT = 2000;
+
+/** A smaller cell is dropped, and a smaller share is refused. */
+export const MIN_CELL_AREA_M2 = 0.01;
+
+/** Every vertex lies within this distance of the shape's center, where the local projection keeps areas true. */
+export const MAX_SHAPE_RADIUS_M = 500_000;
