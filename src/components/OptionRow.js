@@ -43,7 +43,7 @@ function RowIndicator({ isSelected }) {
 export function OptionRow({ onPress, isSelected, isDestructive, isDisabled, role, className, ...content }) {
   if (!onPress) {
     return (
-      <View className={ROW_CLASS_NAME}>
+      <View className={mergeClassNames(ROW_CLASS_NAME, className)}>
         <RowContent {...content} />
       </View>
     );

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export async function respondToLayerRequest() {
+  return new Response(null, { status: 404 });
+}
