@@ -5,7 +5,8 @@ const PORT = Number(process.env.PREVIEW_PORT ?? 8099);
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 
 function findChromium() {
-  const path = process.env.CHROMIUM_PATH ?? CHROMIUM_COMMANDS.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  const path =
+    process.env.CHROMIUM_PATH ?? CHROMIUM_COMMANDS.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!path) {
     throw new Error(`None of ${CHROMIUM_COMMANDS.join(", ")} is on PATH. Install Chromium, or set CHROMIUM_PATH.`);
   }

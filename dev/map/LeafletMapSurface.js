@@ -21,7 +21,13 @@ const MAP_OPTIONS = {
 };
 
 // It stands where Google's logo does on a phone, so that a screenshot shows when something covers it.
-const LOGO_STYLE = { position: "absolute", zIndex: 1000, font: "700 15px Inter", color: "white", textShadow: "0 0 3px black" };
+const LOGO_STYLE = {
+  position: "absolute",
+  zIndex: 1000,
+  font: "700 15px Inter",
+  color: "white",
+  textShadow: "0 0 3px black",
+};
 
 function getPaddedCenter(map, padding) {
   const { x: width, y: height } = map.getSize();
@@ -89,7 +95,9 @@ export function LeafletMapSurface({ ref, directoryZoomRange, mapType, tileOverla
 
   useEffect(() => {
     if (mapType !== "none" && isOnline) {
-      return addLayers(mapRef.current, [createBaseLayer(mapType, directoryZoomRange).on("load", () => reportTilesLoaded())]);
+      return addLayers(mapRef.current, [
+        createBaseLayer(mapType, directoryZoomRange).on("load", () => reportTilesLoaded()),
+      ]);
     }
   }, [mapType, isOnline, directoryZoomRange]);
 
@@ -101,8 +109,14 @@ export function LeafletMapSurface({ ref, directoryZoomRange, mapType, tileOverla
   }));
 
   return (
-    <div ref={containerRef} data-testid="map-surface" style={{ position: "absolute", inset: 0, zIndex: 0, background: "#A7ADB8" }}>
-      {tileOverlays.map(({ key, ...overlay }) => <TileOverlay key={key} mapRef={mapRef} {...overlay} />)}
+    <div
+      ref={containerRef}
+      data-testid="map-surface"
+      style={{ position: "absolute", inset: 0, zIndex: 0, background: "#A7ADB8" }}
+    >
+      {tileOverlays.map(({ key, ...overlay }) => (
+        <TileOverlay key={key} mapRef={mapRef} {...overlay} />
+      ))}
       <span style={{ ...LOGO_STYLE, left: padding.left + 12, bottom: padding.bottom + 6 }}>Preview</span>
     </div>
   );

@@ -16,7 +16,14 @@ const NOISE_LAYERS = [
 ];
 
 const PALETTES = {
-  satellite: { verge: "#4d5c37", water: "#2f4f50", shore: "#8b8a66", tree: "#233b22", yard: "#8d876d", road: "#b9ae92" },
+  satellite: {
+    verge: "#4d5c37",
+    water: "#2f4f50",
+    shore: "#8b8a66",
+    tree: "#233b22",
+    yard: "#8d876d",
+    road: "#b9ae92",
+  },
   standard: { verge: "#c9e4c5", water: "#9cd3f0", shore: "#9cd3f0", tree: "#b4dbb0", yard: "#f1eee6", road: "#ffffff" },
 };
 PALETTES.hybrid = { ...PALETTES.satellite, road: "#f4f1e4" };

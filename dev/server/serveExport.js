@@ -8,6 +8,8 @@ const handleFileRequest = serveStatic(path.join(__dirname, "..", "dist"), { dotf
 
 http
   .createServer((request, response) =>
-    handleTileRequest(request, response, () => handleFileRequest(request, response, () => response.writeHead(404).end())),
+    handleTileRequest(request, response, () =>
+      handleFileRequest(request, response, () => response.writeHead(404).end()),
+    ),
   )
   .listen(Number(process.argv[2]), "127.0.0.1");

@@ -13,7 +13,11 @@ export function createPreviewDevice() {
     hideSplashScreen: noop,
     // The simulated user grants every permission in the system settings.
     openSystemSettings: async () =>
-      simulation.setState({ locationPermission: "granted", areLocationServicesEnabled: true, cameraPermission: "granted" }),
+      simulation.setState({
+        locationPermission: "granted",
+        areLocationServicesEnabled: true,
+        cameraPermission: "granted",
+      }),
     subscribeToAppState(listener) {
       const handleChange = () => listener(!document.hidden);
       document.addEventListener("visibilitychange", handleChange);

@@ -37,7 +37,11 @@ export function AboutScreen({ navigation }) {
         <RowGroup>
           {highDetailSource && <OptionRow title={t("about.imageryCredit")} subtitle={highDetailSource.attribution} />}
           {CREDITS.map((credit) => (
-            <OptionRow key={credit} title={t(`about.credits.${credit}.title`)} subtitle={t(`about.credits.${credit}.text`)} />
+            <OptionRow
+              key={credit}
+              title={t(`about.credits.${credit}.title`)}
+              subtitle={t(`about.credits.${credit}.text`)}
+            />
           ))}
         </RowGroup>
       </Section>

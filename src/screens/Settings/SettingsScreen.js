@@ -92,7 +92,12 @@ export function SettingsScreen({ navigation }) {
         </RowGroup>
       </Section>
       <RowGroup>
-        <OptionRow icon="help-buoy-outline" tint="pink" title={t("help.title")} onPress={() => navigation.navigate("Help")} />
+        <OptionRow
+          icon="help-buoy-outline"
+          tint="pink"
+          title={t("help.title")}
+          onPress={() => navigation.navigate("Help")}
+        />
         <OptionRow
           icon="information-circle-outline"
           tint="grey"
