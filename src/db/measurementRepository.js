@@ -1,0 +1,112 @@
+import { computeBounds } from "../utils/geometry/bounds";
+import { createThumbnailPath } from "../utils/geometry/thumbnailPath";
+import { createSortKey, normalizeSearchText } from "../utils/textKeys";
+import { buildScopeCondition } from "./scopeCondition";
+import { decodeShape, encodeShape, hashEncodedShape } from "./shapeEncoding";
+import { upsertRows } from "./upsertRows";
+
+const SELECT_RECORDS = `
+  SELECT id, folder_id AS folderId, name, note, kind, color, area_m2 AS areaM2, perimeter_m AS perimeterM,
+    roof_pitch_deg AS roofPitchDeg, accuracy_m AS accuracyM, source, created_at AS createdAt, updated_at AS updatedAt, rings
+  FROM measurements JOIN measurement_shapes ON measurement_id = id`;
+
+function convertRowToRecord({ rings, ...fields }) {
+  return { ...fields, ...decodeShape(rings) };
+}
+
+async function selectRecords(database, clauses, parameters) {
+  const rows = await database.getAllAsync(`${SELECT_RECORDS} ${clauses}`, parameters);
+  return rows.map(convertRowToRecord);
+}
+
+function createAttributeColumns({ name, note, color, roofPitchDeg, updatedAt }) {
+  return {
+    name,
+    note,
+    color,
+    roof_pitch_deg: roofPitchDeg,
+    updated_at: updatedAt,
+    sort_key: createSortKey(name),
+    search_text: normalizeSearchText(`${name} ${note}`),
+  };
+}
+
+export async function getMeasurement(database, id) {
+  const [measurement = null] = await selectRecords(database, "WHERE id = ?", [id]);
+  return measurement;
+}
+
+/** Returns the fields that can change without the shape, or null. */
+export function getMeasurementAttributes(database, id) {
+  return database.getFirstAsync(
+    "SELECT name, note, color, roof_pitch_deg AS roofPitchDeg FROM measurements WHERE id = ?",
+    [id],
+  );
+}
+
+export function listMeasurementsInScope(database, scope) {
+  const { sql, parameters } = buildScopeCondition(scope);
+  return selectRecords(database, `WHERE ${sql} ORDER BY sort_key, created_at, id`, parameters);
+}
+
+/** Returns a page of whole records in the order of their IDs. */
+export function listMeasurementRecords(database, { afterId = "", limit }) {
+  return selectRecords(database, "WHERE id > ? ORDER BY id LIMIT ?", [afterId, limit]);
+}
+
+/** Returns `{ id, updatedAt, shapeHash }` of every measurement. */
+export function listMeasurementVersions(database) {
+  return database.getAllAsync("SELECT id, updated_at AS updatedAt, shape_hash AS shapeHash FROM measurements", []);
+}
+
+/** Inserts or overwrites whole records, and derives the columns that lists need. */
+export async function upsertMeasurements(transaction, measurements) {
+  const shapeRows = measurements.map((measurement) => ({
+    measurement_id: measurement.id,
+    rings: encodeShape(measurement),
+  }));
+  const rows = measurements.map((measurement, index) => {
+    const bounds = computeBounds(measurement.points);
+    return {
+      id: measurement.id,
+      folder_id: measurement.folderId,
+      kind: measurement.kind,
+      area_m2: measurement.areaM2,
+      perimeter_m: measurement.perimeterM,
+      accuracy_m: measurement.accuracyM,
+      source: measurement.source,
+      created_at: measurement.createdAt,
+      shape_hash: hashEncodedShape(shapeRows[index].rings),
+      thumbnail_path: createThumbnailPath(measurement, bounds),
+      ...bounds,
+      ...createAttributeColumns(measurement),
+    };
+  });
+  await upsertRows(transaction, "measurements", rows);
+  await upsertRows(transaction, "measurement_shapes", shapeRows);
+}
+
+/** `attributes` holds every field of `getMeasurementAttributes`, and `updatedAt`. */
+export function updateMeasurementAttributes(transaction, id, attributes) {
+  const columns = createAttributeColumns(attributes);
+  const assignments = Object.keys(columns).map((columnName) => `${columnName} = ?`);
+  return transaction.runAsync(`UPDATE measurements SET ${assignments.join()} WHERE id = ?`, [
+    ...Object.values(columns),
+    id,
+  ]);
+}
+
+export function moveMeasurements(transaction, measurementIds, { folderId, updatedAt }) {
+  const { sql, parameters } = buildScopeCondition({ measurementIds });
+  return transaction.runAsync(`UPDATE measurements SET folder_id = ?, updated_at = ? WHERE folder_id <> ? AND ${sql}`, [
+    folderId,
+    updatedAt,
+    folderId,
+    ...parameters,
+  ]);
+}
+
+export function deleteMeasurements(transaction, measurementIds) {
+  const { sql, parameters } = buildScopeCondition({ measurementIds });
+  return transaction.runAsync(`DELETE FROM measurements WHERE ${sql}`, parameters);
+}

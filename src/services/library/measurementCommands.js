@@ -1,0 +1,103 @@
+import { chunk, isEqual, isUndefined, omitBy, pick } from "es-toolkit";
+import { v4 as createUuid } from "uuid";
+import * as measurementRepository from "../../db/measurementRepository";
+import { upsertPhotos } from "../../db/photoRepository";
+import { measureShape } from "../../utils/geometry/geodesic";
+import { createCheckpoint } from "../../utils/scheduling";
+import { measurementAttributesSchema, measurementInputSchema } from "../../utils/schemas/librarySchemas";
+import { parseInput } from "../../utils/schemas/parseInput";
+import { requireRecord } from "./requireRecord";
+import { resolveFolderId } from "./resolveFolderId";
+
+const INSERT_BATCH_SIZE = 20;
+const SHAPE_FIELDS = ["kind", "points", "holes", "source", "accuracyM"];
+
+/** `input.figures` is the result of `measureShape`, from a caller that has already measured the shape. */
+function createRecord(input, folderId, timestamp) {
+  const fields = parseInput(measurementInputSchema, input);
+  const { areaM2, perimeterM } = input.figures ?? measureShape(fields);
+  return { id: createUuid(), folderId, ...fields, areaM2, perimeterM, createdAt: timestamp, updatedAt: timestamp };
+}
+
+export function createMeasurementCommands(database, photos) {
+  /** Stores all of `inputs` or none. One without `folderId` goes to the default folder, named by its `defaultNames`. */
+  function createMeasurements(inputs, { signal, onProgress } = {}) {
+    return database.runTransaction(async (transaction) => {
+      const passCheckpoint = createCheckpoint(signal);
+      const timestamp = new Date().toISOString();
+      const resolvedFolderIds = new Map();
+      const measurements = [];
+      for (const batch of chunk(inputs, INSERT_BATCH_SIZE)) {
+        for (const input of batch) {
+          if (!resolvedFolderIds.has(input.folderId)) {
+            resolvedFolderIds.set(
+              input.folderId,
+              await resolveFolderId(transaction, input.folderId, input.defaultNames),
+            );
+          }
+          measurements.push(createRecord(input, resolvedFolderIds.get(input.folderId), timestamp));
+          await passCheckpoint();
+        }
+        await measurementRepository.upsertMeasurements(transaction, measurements.slice(-batch.length));
+        onProgress?.(measurements.length / inputs.length);
+      }
+      await passCheckpoint();
+      return measurements;
+    });
+  }
+
+  return {
+    createMeasurements,
+
+    async createMeasurement(input) {
+      const [measurement] = await createMeasurements([input]);
+      return measurement;
+    },
+
+    /** `shape` is `{ points, holes }`, with `kind`, `source` and `accuracyM` where they change. Resolves with the record. */
+    updateMeasurementShape: (id, shape) =>
+      database.runTransaction(async (transaction) => {
+        const stored = requireRecord(await measurementRepository.getMeasurement(transaction, id), "measurement", id);
+        const changes = omitBy(pick(shape, SHAPE_FIELDS), isUndefined);
+        const fields = parseInput(measurementInputSchema, { ...stored, holes: [], ...changes });
+        const measurement = { ...stored, ...fields, ...measureShape(fields), updatedAt: new Date().toISOString() };
+        await measurementRepository.upsertMeasurements(transaction, [measurement]);
+        return measurement;
+      }),
+
+    /** `changes` holds any of `name`, `note`, `color` and `roofPitchDeg`. Resolves with the fields that it wrote. */
+    updateMeasurement: (id, changes) =>
+      database.runTransaction(async (transaction) => {
+        const stored = await measurementRepository.getMeasurementAttributes(transaction, id);
+        requireRecord(stored, "measurement", id);
+        const attributes = parseInput(measurementAttributesSchema, { ...stored, ...changes });
+        if (isEqual(attributes, { ...stored })) {
+          return {};
+        }
+        const writtenFields = { ...attributes, updatedAt: new Date().toISOString() };
+        await measurementRepository.updateMeasurementAttributes(transaction, id, writtenFields);
+        return writtenFields;
+      }),
+
+    moveMeasurements: (measurementIds, folderId, defaultNames) =>
+      database.runTransaction(async (transaction) => {
+        await measurementRepository.moveMeasurements(transaction, measurementIds, {
+          folderId: await resolveFolderId(transaction, folderId, defaultNames),
+          updatedAt: new Date().toISOString(),
+        });
+      }),
+
+    /** Copies a measurement and its photos into the same folder, under `name`. */
+    async duplicateMeasurement(id, name) {
+      const original = requireRecord(await measurementRepository.getMeasurement(database, id), "measurement", id);
+      const copy = createRecord({ ...original, name, figures: original }, original.folderId, new Date().toISOString());
+      await photos.copyPhotos(id, copy.id, (copiedPhotos) =>
+        database.runTransaction(async (transaction) => {
+          await measurementRepository.upsertMeasurements(transaction, [copy]);
+          await upsertPhotos(transaction, copiedPhotos);
+        }),
+      );
+      return copy;
+    },
+  };
+}
