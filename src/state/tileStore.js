@@ -2,5 +2,5 @@
 import { createStore } from "zustand";
 
 export function createTileStore() {
-  return createStore(() => ({}));
+  return createStore(() => ({ stopDownloads: async () => {}, reload: async () => {} }));
 }
