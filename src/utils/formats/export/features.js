@@ -1,0 +1,50 @@
+import { sumBy } from "es-toolkit";
+import { measureRing, measureShape } from "../../geometry/geodesic";
+import { DEFAULT_PLOT_COLOR } from "../../theme";
+
+function createMeasurementFeature(measurement) {
+  const { name, note = "", kind = "area", color = DEFAULT_PLOT_COLOR, points, holes = [] } = measurement;
+  const { areaM2, perimeterM } = measurement.areaM2 === undefined ? measureShape(measurement) : measurement;
+  const { roofPitchDeg = null, accuracyM = null } = measurement;
+  return { name, note, kind, color, shapes: [{ points, holes }], areaM2, perimeterM, roofPitchDeg, accuracyM };
+}
+
+function createCellFeature(parentFeature, splitKind, { index, polygons, areaM2 }) {
+  return {
+    name: `${parentFeature.name} #${index + 1}`,
+    note: "",
+    kind: splitKind === "grid" ? "cell" : "share",
+    color: parentFeature.color,
+    shapes: polygons,
+    areaM2,
+    perimeterM: sumBy(polygons, ({ points }) => measureRing(points).perimeterM),
+    roofPitchDeg: null,
+    accuracyM: null,
+  };
+}
+
+/**
+ * Returns what the vector formats write: one feature for each measurement, followed by one for each cell of its optional
+ * `split`. `kind` is "area", "line", "cell" or "share". `shapes` is a list of `{ points, holes }`; a line has one.
+ */
+export async function listFeatures(measurements, passCheckpoint) {
+  const features = [];
+  for (const measurement of measurements) {
+    const feature = createMeasurementFeature(measurement);
+    features.push(feature);
+    await passCheckpoint();
+    for (const cell of measurement.split?.cells ?? []) {
+      features.push(createCellFeature(feature, measurement.split.kind, cell));
+      await passCheckpoint();
+    }
+  }
+  return features;
+}
+
+export function isSplitFeature({ kind }) {
+  return kind === "cell" || kind === "share";
+}
+
+export function listRings({ points, holes }) {
+  return [points, ...holes];
+}
