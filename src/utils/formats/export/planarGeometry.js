@@ -15,7 +15,8 @@ function isCounterClockwise(ring) {
   for (let index = 2; index < ring.length; index++) {
     const start = ring[index - 1];
     const end = ring[index];
-    doubledArea += (start.lng - origin.lng) * (end.lat - origin.lat) - (end.lng - origin.lng) * (start.lat - origin.lat);
+    doubledArea +=
+      (start.lng - origin.lng) * (end.lat - origin.lat) - (end.lng - origin.lng) * (start.lat - origin.lat);
   }
   return doubledArea > 0;
 }
