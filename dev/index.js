@@ -9,7 +9,20 @@ import { DevPanel } from "./panel/DevPanel";
 import { loadSampleData } from "./sampleData";
 import { simulation } from "./simulation";
 
-const platformPromise = loadFonts().then(createPreviewPlatform);
+const FARMLAND_ZOOM = 15;
+
+async function preparePlatform() {
+  await loadFonts();
+  const platform = await createPreviewPlatform();
+  // A phone first shows the user's country. The preview's tiles show no country, so it starts over the fields.
+  if (!(await platform.keyValueStorage.getItem("mapView"))) {
+    const camera = { center: simulation.getState().position, zoom: FARMLAND_ZOOM };
+    await platform.keyValueStorage.setItem("mapView", JSON.stringify({ state: { camera }, version: 1 }));
+  }
+  return platform;
+}
+
+const platformPromise = preparePlatform();
 
 function Preview() {
   const platform = use(platformPromise);

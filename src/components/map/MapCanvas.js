@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useImperativeHandle, useRef, useState } from "react";
+import { isEqual } from "es-toolkit";
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from "react-native-reanimated";
 import { useLocalizer, usePlatform } from "../../state/AppContext";
@@ -33,8 +34,18 @@ function SizedMapCanvas({
   const [camera, setCamera] = useState(() => initialCamera ?? fitCameraToBounds(initialBounds, frame, FIT_MARGIN));
   const [isMoving, setIsMoving] = useState(false);
   const movingCameraRef = useRef(null);
-  const viewport = { ...camera, ...frame };
+  const viewport = useMemo(() => ({ ...camera, ...frame }), [camera, frame]);
   const tiles = useMapTiles({ viewport, sourceId, isActive: isFocused });
+
+  const reportViewport = useEffectEvent(() => onViewportIdle?.(viewport));
+  useEffect(() => void reportViewport(), [viewport]);
+
+  // Memoized, because a drag renders this component with a new `drawing` on every frame.
+  const scaleBar = useMemo(() => <ScaleBar viewport={viewport} />, [viewport]);
+  const statusOverlay = useMemo(
+    () => <MapStatusOverlay status={tiles.status} padding={frame.padding} />,
+    [tiles.status, frame.padding],
+  );
 
   // React Native views trail a moving native map, so they are hidden until it stops.
   const overlayOpacity = useSharedValue(1);
@@ -50,9 +61,8 @@ function SizedMapCanvas({
 
   function handleCameraIdle(idleCamera) {
     movingCameraRef.current = null;
-    setCamera(idleCamera);
+    setCamera((previousCamera) => (isEqual(previousCamera, idleCamera) ? previousCamera : idleCamera));
     setIsMoving(false);
-    onViewportIdle?.({ ...idleCamera, ...frame });
   }
 
   function moveCamera(target, { isAnimated = true } = {}) {
@@ -92,10 +102,10 @@ function SizedMapCanvas({
         onTilesLoaded={onTilesLoaded}
       />
       <Animated.View pointerEvents={isMoving ? "none" : "box-none"} style={[StyleSheet.absoluteFill, overlayStyle]}>
-        {showsScaleBar && <ScaleBar viewport={viewport} />}
+        {showsScaleBar && scaleBar}
         {renderOverlay?.(viewport)}
       </Animated.View>
-      <MapStatusOverlay status={tiles.status} padding={frame.padding} />
+      {statusOverlay}
     </>
   );
 }
@@ -112,11 +122,17 @@ function SizedMapCanvas({
 export function MapCanvas({ padding = NO_PADDING, ...canvasProps }) {
   const { t } = useLocalizer();
   const [size, setSize] = useState(null);
+  const { top, right, bottom, left } = padding;
+  const frame = useMemo(
+    () => size && { ...size, padding: { top, right, bottom, left } },
+    [size, top, right, bottom, left],
+  );
 
-  function handleLayout({ nativeEvent: { layout } }) {
+  function handleLayout({ nativeEvent }) {
+    const { width, height } = nativeEvent.layout;
     // A screen below another one can report an empty layout.
-    if (layout.width > 0 && layout.height > 0) {
-      setSize({ width: layout.width, height: layout.height });
+    if (width > 0 && height > 0 && !isEqual(size, { width, height })) {
+      setSize({ width, height });
     }
   }
 
@@ -127,7 +143,7 @@ export function MapCanvas({ padding = NO_PADDING, ...canvasProps }) {
       className="flex-1 overflow-hidden bg-disabled"
       onLayout={handleLayout}
     >
-      {size && <SizedMapCanvas frame={{ ...size, padding }} {...canvasProps} />}
+      {frame && <SizedMapCanvas frame={frame} {...canvasProps} />}
     </View>
   );
 }

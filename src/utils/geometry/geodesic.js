@@ -23,10 +23,16 @@ function accumulatePoints(points, isOpen) {
   return accumulator.Compute(false, true);
 }
 
+/** Measures one implicitly closed ring. Its area is positive when it runs counter-clockwise. */
+export function measureSignedRing(points) {
+  const { area, perimeter } = accumulatePoints(points, false);
+  return { signedAreaM2: area, perimeterM: perimeter };
+}
+
 /** Measures one implicitly closed ring of either winding. */
 export function measureRing(points) {
-  const { area, perimeter } = accumulatePoints(points, false);
-  return { areaM2: Math.abs(area), perimeterM: perimeter };
+  const { signedAreaM2, perimeterM } = measureSignedRing(points);
+  return { areaM2: Math.abs(signedAreaM2), perimeterM };
 }
 
 /** Returns the area of the outer ring minus its holes, and the perimeter of the outer ring. */
