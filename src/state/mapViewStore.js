@@ -1,6 +1,29 @@
-// PLACEHOLDER
-import { createStore } from "zustand";
+import * as v from "valibot";
+import { MAX_ZOOM, MIN_ZOOM } from "../utils/geometry/viewport";
+import { getRegionCamera } from "../utils/regionCameras";
+import { createPersistedStore } from "./createPersistedStore";
 
-export function createMapViewStore() {
-  return createStore(() => ({}));
+const createRangeSchema = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+
+const mapViewSchema = v.object({
+  camera: v.object({
+    center: v.object({ lat: createRangeSchema(-90, 90), lng: createRangeSchema(-180, 180) }),
+    zoom: createRangeSchema(MIN_ZOOM, MAX_ZOOM),
+  }),
+  mode: v.picklist(["tap", "center", "walk"]),
+  showsFirstUseHint: v.boolean(),
+});
+
+/** Holds how the Map screen was left. */
+export function createMapViewStore({ services, storage }) {
+  const [{ regionCode }] = services.platform.device.getLocales();
+  return createPersistedStore({ name: "mapView", storage, schema: mapViewSchema }, (set) => ({
+    camera: getRegionCamera(regionCode),
+    mode: "tap",
+    showsFirstUseHint: true,
+
+    setCamera: ({ center, zoom }) => set({ camera: { center, zoom } }),
+    setMode: (mode) => set({ mode }),
+    hideFirstUseHint: () => set({ showsFirstUseHint: false }),
+  }));
 }

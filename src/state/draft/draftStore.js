@@ -1,6 +1,134 @@
-// PLACEHOLDER
+import { debounce, pick } from "es-toolkit";
 import { createStore } from "zustand";
+import { countVertices, EMPTY_DRAFT, pickDraft } from "../../utils/draftEdits";
+import { analyzeShape, EMPTY_ANALYSIS } from "../../utils/geometry/shapeAnalysis";
+import { createEditActions } from "./editActions";
 
-export function createDraftStore() {
-  return createStore(() => ({}));
+// A smaller draft is written after every edit. Serializing a larger one would stall the next edit.
+const MAX_IMMEDIATE_WRITE_VERTEX_COUNT = 5000;
+const LARGE_DRAFT_WRITE_DELAY_MS = 3000;
+
+/** A session is a draft with its analysis and history. `editing` names the saved measurement that it came from. */
+const EMPTY_SESSION = { ...EMPTY_DRAFT, analysis: EMPTY_ANALYSIS, editing: null, undoStack: [], redoStack: [] };
+
+/** Leaves out a drag in progress. */
+function pickSession(state) {
+  const session = pick(state, Object.keys(EMPTY_SESSION));
+  return state.drag ? { ...session, ...state.drag.startDraft, analysis: state.drag.startAnalysis } : session;
+}
+
+/**
+ * Holds the shape on the Map screen. While a saved measurement is edited, the unsaved drawing waits in
+ * `suspendedSession`. The database has one slot for each.
+ */
+export function createDraftStore({ services, showError }) {
+  const { drafts, library, platform } = services;
+
+  return createStore((set, get) => {
+    let hasUnwrittenChanges = false;
+    let pendingWrite = Promise.resolve();
+
+    /** Resolves once every change so far is in the database. A failed write is shown, and the next one repairs it. */
+    function flushDraft() {
+      flushDraftLater.cancel();
+      if (hasUnwrittenChanges) {
+        hasUnwrittenChanges = false;
+        const { editing, analysis, ...session } = pickSession(get());
+        const record = { ...pickDraft(session), analysis, editing };
+        pendingWrite = drafts.writeDraft(editing ? "edit" : "drawing", record).catch((error) => {
+          hasUnwrittenChanges = true;
+          showError(error);
+        });
+      }
+      return pendingWrite;
+    }
+
+    const flushDraftLater = debounce(flushDraft, LARGE_DRAFT_WRITE_DELAY_MS);
+
+    function persistDraft() {
+      hasUnwrittenChanges = true;
+      if (countVertices(get()) > MAX_IMMEDIATE_WRITE_VERTEX_COUNT) {
+        flushDraftLater();
+      } else {
+        flushDraft();
+      }
+    }
+
+    function showSession(session, suspendedSession = null) {
+      set({ ...EMPTY_SESSION, ...session, suspendedSession, selection: null, drag: null });
+    }
+
+    /** Returns to the unsaved drawing. */
+    async function stopEditing() {
+      if (get().editing) {
+        showSession(get().suspendedSession);
+        await drafts.deleteDraft("edit").catch(showError);
+      }
+    }
+
+    return {
+      ...EMPTY_SESSION,
+      suspendedSession: null,
+      selection: null,
+      drag: null,
+      ...createEditActions({ set, get, showError, persistDraft }),
+      flushDraft,
+      stopEditing,
+
+      async initialize() {
+        platform.device.subscribeToAppState(flushDraft);
+        const [drawing, edit] = await Promise.all([drafts.readDraft("drawing"), drafts.readDraft("edit")]);
+        if (edit?.editing) {
+          showSession(edit, drawing);
+        } else {
+          showSession(drawing);
+        }
+      },
+
+      /** Ends an edit whose measurement a restore has changed or removed. The unsaved drawing is not in a backup. */
+      async reload() {
+        const { editing } = get();
+        if (editing) {
+          const measurement = editing.isChanged ? await library.getMeasurement(editing.measurementId) : null;
+          if (measurement?.updatedAt !== editing.updatedAt) {
+            await stopEditing();
+          }
+        }
+      },
+
+      /** Replaces any other edit. Nothing is written before the first change, because there is nothing to lose. */
+      async startEditing({ id, name, color, updatedAt, kind, points, holes, source, accuracyM }, taskOptions) {
+        const gpsVertexCount = accuracyM === null ? 0 : points.length;
+        const draft = { ...EMPTY_DRAFT, kind, points, holes, source, accuracyM, gpsVertexCount };
+        const analysis = await analyzeShape(draft, taskOptions);
+        await stopEditing();
+        await flushDraft();
+        const editing = { measurementId: id, name, color, updatedAt, isChanged: false };
+        showSession({ ...draft, analysis, editing }, pickSession(get()));
+      },
+
+      /** Saves the shape as a new measurement with `details` such as its name, and resolves with that measurement. */
+      async saveAsNew(details) {
+        const { kind, points, holes, source, accuracyM, editing } = pickSession(get());
+        const measurement = await library.createMeasurement({ kind, points, holes, source, accuracyM, ...details });
+        if (editing) {
+          await stopEditing();
+        } else {
+          showSession({ kind });
+          persistDraft();
+          await flushDraft();
+        }
+        return measurement;
+      },
+
+      /** Updates the edited measurement. Rejects with "measurement_not_found", keeping the edit, when it was deleted. */
+      async saveEdit() {
+        const { kind, points, holes, source, accuracyM, editing } = pickSession(get());
+        if (editing.isChanged) {
+          await library.updateMeasurementShape(editing.measurementId, { kind, points, holes, source, accuracyM });
+        }
+        await stopEditing();
+      },
+    };
+  });
 }
