@@ -5,6 +5,7 @@ import { listPhotosInScope } from "../../db/photoRepository";
 import { deleteProject, getProject, upsertProjects } from "../../db/projectRepository";
 import { folderNameSchema, projectNameSchema } from "../../utils/schemas/librarySchemas";
 import { parseInput } from "../../utils/schemas/parseInput";
+import { ensureProject } from "./defaultRecords";
 import { requireRecord } from "./requireRecord";
 
 function createRecord(fields) {
@@ -35,9 +36,9 @@ export function createHierarchyCommands(database, photos) {
         return { project, folder: folderName ? await insertFolder(transaction, project.id, folderName) : null };
       }),
 
-    createFolder: (projectId, name) =>
+    createFolder: (projectId, name, defaultNames) =>
       database.runTransaction(async (transaction) => {
-        requireRecord(await getProject(transaction, projectId), "project", projectId);
+        await ensureProject(transaction, projectId, defaultNames);
         return insertFolder(transaction, projectId, name);
       }),
 

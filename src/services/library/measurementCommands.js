@@ -1,19 +1,26 @@
-import { chunk, isEqual, isUndefined, omitBy, pick } from "es-toolkit";
+import { chunk, isEqual, isUndefined, omitBy, pick, uniqBy } from "es-toolkit";
 import { v4 as createUuid } from "uuid";
 import * as measurementRepository from "../../db/measurementRepository";
 import { upsertPhotos } from "../../db/photoRepository";
 import { measureShape } from "../../utils/geometry/geodesic";
 import { createCheckpoint } from "../../utils/scheduling";
-import { measurementAttributesSchema, measurementInputSchema } from "../../utils/schemas/librarySchemas";
+import {
+  DEFAULT_FOLDER_ID,
+  measurementAttributesSchema,
+  measurementInputSchema,
+} from "../../utils/schemas/librarySchemas";
 import { parseInput } from "../../utils/schemas/parseInput";
+import { ensureFolder } from "./defaultRecords";
 import { requireRecord } from "./requireRecord";
-import { resolveFolderId } from "./resolveFolderId";
 
 const INSERT_BATCH_SIZE = 20;
 const SHAPE_FIELDS = ["kind", "points", "holes", "source", "accuracyM"];
 
+const getFolderId = (input) => input.folderId ?? DEFAULT_FOLDER_ID;
+
 /** `input.figures` is the result of `measureShape`, from a caller that has already measured the shape. */
-function createRecord(input, folderId, timestamp) {
+function createRecord(input, timestamp) {
+  const folderId = getFolderId(input);
   const fields = parseInput(measurementInputSchema, input);
   const { areaM2, perimeterM } = input.figures ?? measureShape(fields);
   return { id: createUuid(), folderId, ...fields, areaM2, perimeterM, createdAt: timestamp, updatedAt: timestamp };
@@ -25,17 +32,13 @@ export function createMeasurementCommands(database, photos) {
     return database.runTransaction(async (transaction) => {
       const passCheckpoint = createCheckpoint(signal);
       const timestamp = new Date().toISOString();
-      const resolvedFolderIds = new Map();
+      for (const input of uniqBy(inputs, getFolderId)) {
+        await ensureFolder(transaction, getFolderId(input), input.defaultNames);
+      }
       const measurements = [];
       for (const batch of chunk(inputs, INSERT_BATCH_SIZE)) {
         for (const input of batch) {
-          if (!resolvedFolderIds.has(input.folderId)) {
-            resolvedFolderIds.set(
-              input.folderId,
-              await resolveFolderId(transaction, input.folderId, input.defaultNames),
-            );
-          }
-          measurements.push(createRecord(input, resolvedFolderIds.get(input.folderId), timestamp));
+          measurements.push(createRecord(input, timestamp));
           await passCheckpoint();
         }
         await measurementRepository.upsertMeasurements(transaction, measurements.slice(-batch.length));
@@ -79,18 +82,17 @@ export function createMeasurementCommands(database, photos) {
         return writtenFields;
       }),
 
-    moveMeasurements: (measurementIds, folderId, defaultNames) =>
+    moveMeasurements: (measurementIds, folderId) =>
       database.runTransaction(async (transaction) => {
-        await measurementRepository.moveMeasurements(transaction, measurementIds, {
-          folderId: await resolveFolderId(transaction, folderId, defaultNames),
-          updatedAt: new Date().toISOString(),
-        });
+        await ensureFolder(transaction, folderId);
+        const updatedAt = new Date().toISOString();
+        await measurementRepository.moveMeasurements(transaction, measurementIds, { folderId, updatedAt });
       }),
 
     /** Copies a measurement and its photos into the same folder, under `name`. */
     async duplicateMeasurement(id, name) {
       const original = requireRecord(await measurementRepository.getMeasurement(database, id), "measurement", id);
-      const copy = createRecord({ ...original, name, figures: original }, original.folderId, new Date().toISOString());
+      const copy = createRecord({ ...original, name, figures: original }, new Date().toISOString());
       await photos.copyPhotos(id, copy.id, (copiedPhotos) =>
         database.runTransaction(async (transaction) => {
           await measurementRepository.upsertMeasurements(transaction, [copy]);
