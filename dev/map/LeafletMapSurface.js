@@ -15,6 +15,7 @@ const MAP_OPTIONS = {
   maxZoom: MAX_ZOOM,
   minZoom: MIN_ZOOM,
   preferCanvas: true,
+  trackResize: false,
   zoomAnimation: false,
   zoomControl: false,
   zoomSnap: 0,
@@ -61,10 +62,14 @@ function TileOverlay({ mapRef, urlTemplate, opacity, zIndex, maxZoom }) {
 export function LeafletMapSurface({ ref, directoryZoomRange, mapType, tileOverlays, drawing, padding, ...props }) {
   const containerRef = useRef(null);
   const mapRef = useRef(null);
+  const cameraRef = useRef(props.initialCamera);
   const isOnline = useStore(simulation, (state) => state.isOnline);
 
   const reportMove = useEffectEvent(() => props.onCameraMove(readCamera(mapRef.current, padding)));
-  const reportIdle = useEffectEvent(() => props.onCameraIdle(readCamera(mapRef.current, padding)));
+  const reportIdle = useEffectEvent(() => {
+    cameraRef.current = readCamera(mapRef.current, padding);
+    props.onCameraIdle(cameraRef.current);
+  });
   const reportPress = useEffectEvent(({ lat, lng }) => props.onPress?.({ lat, lng }));
   const reportTilesLoaded = useEffectEvent(() => props.onTilesLoaded?.());
 
@@ -81,17 +86,17 @@ export function LeafletMapSurface({ ref, directoryZoomRange, mapType, tileOverla
     leafletMap.on("move", () => reportMove());
     leafletMap.on("moveend", () => reportIdle());
     leafletMap.on("click", ({ latlng }) => reportPress(latlng.wrap()));
-    const resizeObserver = new ResizeObserver(() => leafletMap.invalidateSize());
-    resizeObserver.observe(containerRef.current);
     mapRef.current = leafletMap;
-    return () => {
-      resizeObserver.disconnect();
-      leafletMap.remove();
-    };
+    return () => leafletMap.remove();
   }, []);
 
-  // As on a phone, new padding keeps the picture still and so moves the camera's center.
-  useEffect(() => void reportIdle(), [padding.top, padding.right, padding.bottom, padding.left]);
+  // As on a phone, the camera's center stays at the center of the padded rectangle.
+  // MapCanvas creates a new `padding` object whenever the size changes too.
+  useEffect(() => {
+    const camera = cameraRef.current;
+    mapRef.current.invalidateSize();
+    applyCamera(mapRef.current, camera, padding);
+  }, [padding]);
 
   useEffect(() => {
     if (mapType !== "none" && isOnline) {
