@@ -11,6 +11,7 @@ import { createSplitService } from "./splitService";
 import { createMapLayerService } from "./tiles/mapLayerService";
 import { createOfflineRegionService } from "./tiles/offlineRegionService";
 import { createTileService } from "./tiles/tileService";
+import { createWalkService } from "./walkService";
 
 /** Creates every service without doing I/O. They work once `database.open()` has resolved. */
 export function createServices(platform) {
@@ -31,6 +32,7 @@ export function createServices(platform) {
     offlineRegions,
     mapLayers: createMapLayerService({ platform, database, tiles }),
     drafts: createDraftService({ platform, database }),
+    walks: createWalkService({ database }),
     location: createLocationService({ platform }),
     placeSearch: createPlaceSearchService({ platform }),
     imports: createImportService({ platform, database, library }),

@@ -35,7 +35,8 @@ export function createStores(services) {
 
   const draft = createDraftStore(dependencies);
   const entitlement = createEntitlementStore(dependencies);
-  const walk = createWalkStore({ ...dependencies, draft });
+  const location = createLocationStore(dependencies);
+  const walk = createWalkStore({ ...dependencies, draft, location });
   const tiles = createTileStore({ ...dependencies, entitlement });
 
   return {
@@ -44,11 +45,11 @@ export function createStores(services) {
     settings,
     draft,
     entitlement,
+    location,
     walk,
     tiles,
     localizer: createLocalizerStore(settings, locales),
     mapView: createMapViewStore(dependencies),
-    location: createLocationStore(dependencies),
     library: createLibraryStore(dependencies),
     searchHistory: createSearchHistoryStore(dependencies),
     backup: createBackupStore({ ...dependencies, draft, walk, tiles }),
