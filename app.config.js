@@ -9,13 +9,13 @@ const INTER_FONTS = ["500Medium", "600SemiBold", "700Bold", "800ExtraBold"].map(
   weight: parseInt(name, 10),
 }));
 
-// Libraries and the Expo template declare these, and the app uses none of them.
+// Libraries and the Expo template declare these, and the app uses none of them. WRITE_EXTERNAL_STORAGE stays: the camera
+// needs it on Android 9 and earlier.
 const BLOCKED_ANDROID_PERMISSIONS = [
   "android.permission.ACCESS_BACKGROUND_LOCATION",
   "android.permission.READ_EXTERNAL_STORAGE",
   "android.permission.RECORD_AUDIO",
   "android.permission.SYSTEM_ALERT_WINDOW",
-  "android.permission.WRITE_EXTERNAL_STORAGE",
   "com.google.android.gms.permission.AD_ID",
 ];
 

@@ -16,6 +16,7 @@ const TRANSPILED_PACKAGES = [
   "p-limit",
   "react-error-boundary",
   "robust-predicates",
+  "uuid",
   "yocto-queue",
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${TRANSPILED_PACKAGES.join("|")}))`];
