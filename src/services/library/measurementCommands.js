@@ -57,13 +57,14 @@ export function createMeasurementCommands(database, photos) {
       return measurement;
     },
 
-    /** `shape` is `{ points, holes }`, with `kind`, `source` and `accuracyM` where they change. Resolves with the record. */
+    /** `shape` is `{ points, holes, kind?, source?, accuracyM?, figures? }`. Resolves with the record. */
     updateMeasurementShape: (id, shape) =>
       database.runTransaction(async (transaction) => {
         const stored = requireRecord(await measurementRepository.getMeasurement(transaction, id), "measurement", id);
         const changes = omitBy(pick(shape, SHAPE_FIELDS), isUndefined);
         const fields = parseInput(measurementInputSchema, { ...stored, holes: [], ...changes });
-        const measurement = { ...stored, ...fields, ...measureShape(fields), updatedAt: new Date().toISOString() };
+        const { areaM2, perimeterM } = shape.figures ?? measureShape(fields);
+        const measurement = { ...stored, ...fields, areaM2, perimeterM, updatedAt: new Date().toISOString() };
         await measurementRepository.upsertMeasurements(transaction, [measurement]);
         return measurement;
       }),
