@@ -31,24 +31,24 @@ export function createStores(services) {
   const queryClient = createQueryClient(showError);
   const storage = reportWriteErrors(keyValueStorage, showError);
   const settings = createSettingsStore({ storage, locales });
+  const localizer = createLocalizerStore(settings, locales);
   const dependencies = { services, storage, settings, queryClient, showError };
 
   const draft = createDraftStore(dependencies);
-  const entitlement = createEntitlementStore(dependencies);
   const location = createLocationStore(dependencies);
   const walk = createWalkStore({ ...dependencies, draft, location });
-  const tiles = createTileStore({ ...dependencies, entitlement });
+  const tiles = createTileStore({ ...dependencies, overlays, localizer });
 
   return {
     queryClient,
     overlays,
     settings,
+    localizer,
     draft,
-    entitlement,
     location,
     walk,
     tiles,
-    localizer: createLocalizerStore(settings, locales),
+    entitlement: createEntitlementStore(dependencies),
     mapView: createMapViewStore(dependencies),
     library: createLibraryStore(dependencies),
     searchHistory: createSearchHistoryStore(dependencies),

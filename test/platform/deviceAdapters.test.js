@@ -9,7 +9,7 @@ import { network } from "../../src/platform/network";
 jest.mock("expo-constants", () => ({ __esModule: true, default: { expoConfig: { version: "1.2.3", extra: {} } } }));
 jest.mock("expo-clipboard/src/ExpoClipboard", () => ({ __esModule: true, default: { setStringAsync: jest.fn() } }));
 jest.mock("expo-haptics/src/ExpoHaptics", () => ({ __esModule: true, default: { impactAsync: jest.fn() } }));
-jest.mock("expo-keep-awake/src/ExpoKeepAwake", () => ({
+jest.mock("../../node_modules/expo-keep-awake/src/ExpoKeepAwake", () => ({
   __esModule: true,
   default: { activate: jest.fn(), deactivate: jest.fn() },
 }));
@@ -23,7 +23,7 @@ jest.mock("expo-localization/src/ExpoLocalization", () => ({
 
 const nativeClipboard = jest.requireMock("expo-clipboard/src/ExpoClipboard").default;
 const nativeHaptics = jest.requireMock("expo-haptics/src/ExpoHaptics").default;
-const nativeKeepAwake = jest.requireMock("expo-keep-awake/src/ExpoKeepAwake").default;
+const nativeKeepAwake = jest.requireMock("../../node_modules/expo-keep-awake/src/ExpoKeepAwake").default;
 const nativeNetwork = jest.requireMock("expo-network/src/ExpoNetwork").default;
 
 test("the clipboard receives the text unchanged", async () => {
