@@ -12,6 +12,7 @@ const mapViewSchema = v.object({
   }),
   mode: v.picklist(["tap", "center", "walk"]),
   showsFirstUseHint: v.boolean(),
+  lastFolderId: v.nullable(v.string()),
 });
 
 /** Holds how the Map screen was left. */
@@ -21,9 +22,11 @@ export function createMapViewStore({ services, storage }) {
     camera: getRegionCamera(regionCode),
     mode: "tap",
     showsFirstUseHint: true,
+    lastFolderId: null,
 
     setCamera: ({ center, zoom }) => set({ camera: { center, zoom } }),
     setMode: (mode) => set({ mode }),
+    setLastFolderId: (lastFolderId) => set({ lastFolderId }),
     hideFirstUseHint: () => set({ showsFirstUseHint: false }),
   }));
 }

@@ -1,20 +1,31 @@
 import { debounce, pick } from "es-toolkit";
 import { createStore } from "zustand";
 import { countVertices, EMPTY_DRAFT, pickDraft } from "../../utils/draftEdits";
-import { analyzeShape, EMPTY_ANALYSIS } from "../../utils/geometry/shapeAnalysis";
+import { analyzeShape, EMPTY_ANALYSIS, summarizeAnalysis } from "../../utils/geometry/shapeAnalysis";
 import { createEditActions } from "./editActions";
 
-// A smaller draft is written after every edit. Serializing a larger one would stall the next edit.
-const MAX_IMMEDIATE_WRITE_VERTEX_COUNT = 5000;
+const MAX_SMALL_DRAFT_VERTEX_COUNT = 5000;
+// A small draft is written after every edit. Serializing a large one would stall the next edit.
 const LARGE_DRAFT_WRITE_DELAY_MS = 3000;
 
 /** A session is a draft with its analysis and history. `editing` names the saved measurement that it came from. */
 const EMPTY_SESSION = { ...EMPTY_DRAFT, analysis: EMPTY_ANALYSIS, editing: null, undoStack: [], redoStack: [] };
 
+function isLarge(draft) {
+  return countVertices(draft) > MAX_SMALL_DRAFT_VERTEX_COUNT;
+}
+
 /** Leaves out a drag in progress. */
 function pickSession(state) {
   const session = pick(state, Object.keys(EMPTY_SESSION));
   return state.drag ? { ...session, ...state.drag.startDraft, analysis: state.drag.startAnalysis } : session;
+}
+
+function createShapeInput(state) {
+  const session = pickSession(state);
+  const shape = pick(session, ["kind", "points", "holes", "source", "accuracyM"]);
+  // Measuring a large shape again would block the UI, and its incremental figures differ only by rounding.
+  return isLarge(session) ? { ...shape, figures: pick(summarizeAnalysis(session), ["areaM2", "perimeterM"]) } : shape;
 }
 
 /**
@@ -47,7 +58,7 @@ export function createDraftStore({ services, showError }) {
 
     function persistDraft() {
       hasUnwrittenChanges = true;
-      if (countVertices(get()) > MAX_IMMEDIATE_WRITE_VERTEX_COUNT) {
+      if (isLarge(get())) {
         flushDraftLater();
       } else {
         flushDraft();
@@ -109,8 +120,8 @@ export function createDraftStore({ services, showError }) {
 
       /** Saves the shape as a new measurement with `details` such as its name, and resolves with that measurement. */
       async saveAsNew(details) {
-        const { kind, points, holes, source, accuracyM, editing } = pickSession(get());
-        const measurement = await library.createMeasurement({ kind, points, holes, source, accuracyM, ...details });
+        const { kind, editing } = get();
+        const measurement = await library.createMeasurement({ ...createShapeInput(get()), ...details });
         if (editing) {
           await stopEditing();
         } else {
@@ -123,9 +134,9 @@ export function createDraftStore({ services, showError }) {
 
       /** Updates the edited measurement. Rejects with "measurement_not_found", keeping the edit, when it was deleted. */
       async saveEdit() {
-        const { kind, points, holes, source, accuracyM, editing } = pickSession(get());
+        const { editing } = get();
         if (editing.isChanged) {
-          await library.updateMeasurementShape(editing.measurementId, { kind, points, holes, source, accuracyM });
+          await library.updateMeasurementShape(editing.measurementId, createShapeInput(get()));
         }
         await stopEditing();
       },

@@ -90,11 +90,11 @@ export function createEditActions({ set, get, showError, persistDraft }) {
     },
 
     /** Shows one step of the drag, which reaches neither the history nor the database. */
-    updateDrag(point) {
+    updateDrag(point, snapKind) {
       const { drag } = get();
       if (drag) {
         showDraft(edits.placeVertex(drag.startDraft, drag.vertex, point, drag.isInsertion), {
-          drag: { ...drag, point },
+          drag: { ...drag, point, snapKind },
         });
       }
     },

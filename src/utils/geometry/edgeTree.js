@@ -20,16 +20,13 @@ function buildNode(leaves, startIndex, endIndex) {
   };
 }
 
-/** `edges` are in ring order. Returns null when there are none. */
+/** Neighbors in `edges` should lie close together. Returns null when there are none. */
 export function createEdgeTree(edges) {
   return edges.length > 0 ? buildNode(edges, 0, edges.length) : null;
 }
 
-export function joinEdgeTrees(trees) {
-  return createEdgeTree([...trees].sort((first, second) => first.west - second.west));
-}
-
-function findPairBetween(first, second, isMatch) {
+/** Like `findEdgePair`, for one edge from each of two trees. */
+export function findPairBetween(first, second, isMatch) {
   if (
     first.west > second.east ||
     second.west > first.east ||
@@ -54,4 +51,12 @@ export function findEdgePair(tree, isMatch) {
   }
   const { left, right } = tree;
   return findEdgePair(left, isMatch) ?? findEdgePair(right, isMatch) ?? findPairBetween(left, right, isMatch);
+}
+
+/** Returns every two of `boxes` that overlap. */
+export function listOverlappingPairs(boxes) {
+  const pairs = [];
+  const tree = createEdgeTree([...boxes].sort((first, second) => first.west - second.west));
+  findEdgePair(tree, (first, second) => void pairs.push([first, second]));
+  return pairs;
 }

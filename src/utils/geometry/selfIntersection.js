@@ -1,9 +1,10 @@
 // Edges are straight lines in the longitude-latitude plane, or in a polar plane near a pole.
 import { orient2d } from "robust-predicates";
-import { createEdgeTree, findEdgePair, joinEdgeTrees } from "./edgeTree";
+import { createEdgeTree, findEdgePair, findPairBetween, listOverlappingPairs } from "./edgeTree";
 import { createPlaneProjection, isPolar, isSamePoint } from "./ring";
 
 const ALL_LATITUDES = { south: -90, north: 90 };
+const CHUNK_EDGE_COUNT = 2048;
 
 /** Returns 1 or -1 for the two sides of the line from `start` to `end`, and 0 for a `point` on it. */
 function getSide(start, end, point) {
@@ -60,12 +61,12 @@ function areCrossing(first, second, project) {
   return !isAtEnd && passesThrough(first, second, sides[0] === 0 ? second.start : first.start, project);
 }
 
-/** Lists the edges that reach into `latitudeRange`. Edge `index` ends at vertex `index` of the deduplicated `ring`. */
-function listEdges(points, { south, north }, project) {
-  const ring = points.filter((point, index) => !isSamePoint(point, points[index + 1] ?? points[0]));
+/** Lists the edges of a chunk that reach into `latitudeRange`. Edge `index` ends at vertex `index` of `ring`. */
+function listEdges({ ring, startIndex }, { south, north }, project) {
   const edges = [];
-  let previous = ring.at(-1);
-  for (let index = 0; index < ring.length; index += 1) {
+  const endIndex = Math.min(ring.length, startIndex + CHUNK_EDGE_COUNT);
+  let previous = ring.at(startIndex - 1);
+  for (let index = startIndex; index < endIndex; index += 1) {
     const current = ring[index];
     if ((previous.lat >= south || current.lat >= south) && (previous.lat <= north || current.lat <= north)) {
       const start = project(previous);
@@ -88,26 +89,76 @@ function listEdges(points, { south, north }, project) {
   return edges;
 }
 
+function intersectLatitudes(first, second) {
+  return { south: Math.max(first.south, second.south), north: Math.min(first.north, second.north) };
+}
+
 /**
- * Returns a latitude range `{ south, north }` that holds a crossing of `rings`, or null when there is none.
- * With `latitudeRange`, a crossing outside that range may be missed. `ignoresOwnEdges` compares only different rings.
+ * Searches within each chunk of edges, then between the chunks whose boxes overlap, and yields after each. Only the
+ * boxes are kept in between, so that memory does not grow with a tree of the whole shape.
  */
-export function findCrossing(rings, { latitudeRange = ALL_LATITUDES, ignoresOwnEdges = false } = {}) {
+function* searchCrossing(rings, { latitudeRange = ALL_LATITUDES, ignoresOwnEdges = false } = {}) {
   const closedRings = rings.filter((ring) => ring.length >= 3);
   if (closedRings.length === 0) {
     return null;
   }
   const origin = closedRings[0][0];
   const project = createPlaneProjection(origin);
-  const trees = closedRings
-    .map((ring) => listEdges(ring, isPolar(origin) ? ALL_LATITUDES : latitudeRange, project))
-    .filter((edges) => edges.length > 0)
-    .map(createEdgeTree);
-  const pair = findEdgePair(
-    joinEdgeTrees(trees),
-    (first, second) => !(ignoresOwnEdges && first.ring === second.ring) && areCrossing(first, second, project),
-  );
-  return pair && { south: Math.max(pair[0].south, pair[1].south), north: Math.min(pair[0].north, pair[1].north) };
+  const createTree = (chunk, range) =>
+    createEdgeTree(listEdges(chunk, isPolar(origin) ? ALL_LATITUDES : range, project));
+  const isMatch = (first, second) =>
+    !(ignoresOwnEdges && first.ring === second.ring) && areCrossing(first, second, project);
+
+  const chunks = [];
+  for (const points of closedRings) {
+    const ring = points.filter((point, index) => !isSamePoint(point, points[index + 1] ?? points[0]));
+    for (let startIndex = 0; startIndex < ring.length; startIndex += CHUNK_EDGE_COUNT) {
+      const tree = createTree({ ring, startIndex }, latitudeRange);
+      const pair = findEdgePair(tree, isMatch);
+      if (pair) {
+        return intersectLatitudes(...pair);
+      }
+      if (tree) {
+        chunks.push({ west: tree.west, east: tree.east, south: tree.south, north: tree.north, ring, startIndex });
+      }
+      yield;
+    }
+  }
+
+  for (const chunkPair of listOverlappingPairs(chunks)) {
+    const sharedRange = intersectLatitudes(...chunkPair);
+    const [firstTree, secondTree] = chunkPair.map((chunk) => createTree(chunk, sharedRange));
+    const pair = firstTree && secondTree && findPairBetween(firstTree, secondTree, isMatch);
+    if (pair) {
+      return intersectLatitudes(...pair);
+    }
+    yield;
+  }
+  return null;
+}
+
+/**
+ * Returns a latitude range `{ south, north }` that holds a crossing of `rings`, or null when there is none. With
+ * `options.latitudeRange`, a crossing outside it may be missed. `options.ignoresOwnEdges` compares only different rings.
+ */
+export function findCrossing(rings, options) {
+  const search = searchCrossing(rings, options);
+  let step = search.next();
+  while (!step.done) {
+    step = search.next();
+  }
+  return step.value;
+}
+
+/** `findCrossing` for a shape of any size. `passCheckpoint` comes from `createCheckpoint`. */
+export async function findCrossingInSteps(rings, passCheckpoint) {
+  const search = searchCrossing(rings);
+  let step = search.next();
+  while (!step.done) {
+    await passCheckpoint();
+    step = search.next();
+  }
+  return step.value;
 }
 
 /**

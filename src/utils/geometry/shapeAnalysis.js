@@ -5,7 +5,7 @@ import { createCheckpoint } from "../scheduling";
 import { computeBounds } from "./bounds";
 import { measureEdge, measureSignedRing } from "./geodesic";
 import { diffRings, listRings } from "./ring";
-import { findCrossing } from "./selfIntersection";
+import { findCrossing, findCrossingInSteps } from "./selfIntersection";
 
 const CHUNK_VERTEX_COUNT = 500;
 const EMPTY_RING_FIGURES = { signedAreaM2: 0, perimeterM: 0 };
@@ -73,12 +73,14 @@ export async function analyzeShape(shape, { signal, onProgress } = {}) {
       const path = ring.slice(index - 1, index + CHUNK_VERTEX_COUNT);
       figures = replacePath(figures, [path[0], ring[0]], [...path, ring[0]]);
       measuredCount += path.length - 1;
-      onProgress?.(measuredCount / vertexCount);
+      if (vertexCount > CHUNK_VERTEX_COUNT) {
+        onProgress?.(measuredCount / vertexCount);
+      }
       await passCheckpoint();
     }
     ringFigures.push(figures);
   }
-  return { ringFigures, crossing: findCrossing(rings) };
+  return { ringFigures, crossing: await findCrossingInSteps(rings, passCheckpoint) };
 }
 
 export function getRingAreaM2({ ringFigures }, ringIndex) {

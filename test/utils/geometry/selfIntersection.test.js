@@ -47,6 +47,16 @@ describe("hasSelfIntersection", () => {
     expect(hasSelfIntersection({ kind: "line", points: parseRing("0 0, 8 8, 8 0, 0 8") })).toBe(false);
   });
 
+  test("finds a crossing between edges that are thousands of vertices apart", () => {
+    const points = Array.from({ length: 10_000 }, (_, index) => {
+      const angleRad = (2 * Math.PI * index) / 10_000;
+      return { lat: Math.sin(angleRad), lng: Math.cos(angleRad) };
+    });
+
+    expect(hasSelfIntersection({ points })).toBe(false);
+    expect(hasSelfIntersection({ points: points.with(2500, { lat: -1.1, lng: 0 }) })).toBe(true);
+  });
+
   test("agrees with a comparison of every pair of edges", () => {
     const cross = (a, b, c) => (b.lng - a.lng) * (c.lat - a.lat) - (b.lat - a.lat) * (c.lng - a.lng);
     const crossesByBruteForce = (ring) => {
