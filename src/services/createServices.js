@@ -36,7 +36,7 @@ export function createServices(platform) {
     location: createLocationService({ platform }),
     placeSearch: createPlaceSearchService({ platform }),
     imports: createImportService({ platform, database, library }),
-    exports: createExportService({ platform, library, photos, splits }),
+    exports: createExportService({ platform, database, library, photos, splits }),
     backup: createBackupService({ platform, database, photos, tiles, offlineRegions }),
   };
 }
