@@ -1,3 +1,5 @@
+import { AppError } from "../../AppError";
+
 export const CELL_SIZE_RANGE_M = { min: 1, max: 10_000 };
 export const ANGLE_RANGE_DEG = { min: 0, max: 359 };
 export const SHARE_COUNT_RANGE = { min: 2, max: 50 };
@@ -8,3 +10,11 @@ export const MIN_CELL_AREA_M2 = 0.01;
 
 /** Every vertex lies within this distance of the shape's center, where the local projection keeps areas true. */
 export const MAX_SHAPE_RADIUS_M = 500_000;
+
+export function assertInRange(name, value, { min, max }) {
+  if (!(Number.isFinite(value) && value >= min && value <= max)) {
+    throw new AppError("number_out_of_range", `${name} must be between ${min} and ${max}, received ${value}`, {
+      details: { min, max },
+    });
+  }
+}
