@@ -17,6 +17,16 @@ export async function findSplit(database, measurementId) {
   return row && parseSplitRow(row);
 }
 
+/** Resolves with the split of the measurement's current shape, or with null. */
+export async function findCurrentSplit(database, measurementId) {
+  const row = await database.getFirstAsync(
+    `SELECT splits.* FROM splits JOIN measurements ON measurements.id = splits.measurement_id
+     WHERE measurement_id = ? AND measurements.shape_hash = splits.shape_hash AND measurements.kind = 'area'`,
+    [measurementId],
+  );
+  return row && parseSplitRow(row);
+}
+
 /** Lists whole records in the order of `measurementId`. The next page starts after the last record's. */
 export async function listSplitRecords(database, { afterMeasurementId = "", limit }) {
   const rows = await database.getAllAsync(

@@ -1,47 +1,46 @@
 import { v4 as createUuid } from "uuid";
-import { deleteSplit, findSplit, upsertSplit } from "../db/splitRepository";
-import { computeShapeHash } from "../utils/geometry/split/shapeHash";
+import { computeShapeHash } from "../db/shapeEncoding";
+import { deleteSplit, findCurrentSplit, findSplit, upsertSplit } from "../db/splitRepository";
 
 export function createSplitService({ database, library }) {
-  /**
-   * Resolves with null when the measurement was never split, and otherwise with the stored record and `isStale`.
-   * A stale split keeps its `parameters` for the next attempt, and has no `cells` or `cuts`.
-   */
-  async function getSplitStatus(measurementId) {
-    const split = await findSplit(database, measurementId);
-    const measurement = split && (await library.getMeasurement(measurementId));
-    if (!measurement) {
-      return null;
-    }
-    const isStale = measurement.kind === "line" || split.shapeHash !== computeShapeHash(measurement);
-    return isStale ? { ...split, cells: [], cuts: [], isStale } : { ...split, isStale };
-  }
+  /** Resolves with the split of the measurement's current shape, or with null. */
+  const getSplit = (measurementId) => findCurrentSplit(database, measurementId);
 
   return {
-    getSplitStatus,
+    getSplit,
 
-    /** Resolves with the split of the measurement's current shape, or with null. */
-    async getSplit(measurementId) {
-      const split = await getSplitStatus(measurementId);
-      return split && !split.isStale ? split : null;
+    /**
+     * Resolves with `{ split, lastSettings }`. After the shape has changed `split` is null, and `lastSettings` still
+     * holds the `{ kind, parameters }` that were saved last. Both are null when there is no saved split.
+     */
+    async getSplitStatus(measurementId) {
+      const split = await getSplit(measurementId);
+      const storedSplit = split ?? (await findSplit(database, measurementId));
+      return { split, lastSettings: storedSplit && { kind: storedSplit.kind, parameters: storedSplit.parameters } };
     },
 
-    /** Stores `{ kind, parameters, cells, cuts }`, computed from `measurement`, in place of its previous split. */
+    /** Stores the result of `computeSplit(measurement, …)` in place of the measurement's previous split. */
     saveSplit(measurement, { kind, parameters, cells, cuts }) {
-      return database.runTransaction((transaction) =>
-        upsertSplit(transaction, {
-          id: createUuid(),
-          measurementId: measurement.id,
-          shapeHash: computeShapeHash(measurement),
-          updatedAt: new Date().toISOString(),
-          kind,
-          parameters,
-          cells,
-          cuts,
-        }),
-      );
+      const record = {
+        id: createUuid(),
+        measurementId: measurement.id,
+        shapeHash: computeShapeHash(measurement),
+        updatedAt: new Date().toISOString(),
+        kind,
+        parameters,
+        cells,
+        cuts,
+      };
+      return database.runTransaction((transaction) => upsertSplit(transaction, record));
     },
 
     deleteSplit: (measurementId) => database.runTransaction((transaction) => deleteSplit(transaction, measurementId)),
+
+    /** Creates a measurement beside `measurement` from each `{ name, points, holes }`, in one transaction. */
+    createMeasurementsFromParts({ folderId, color, source, accuracyM, roofPitchDeg }, parts) {
+      return library.createMeasurements(
+        parts.map((part) => ({ ...part, folderId, color, source, accuracyM, roofPitchDeg })),
+      );
+    },
   };
 }

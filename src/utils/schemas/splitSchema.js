@@ -1,42 +1,40 @@
 import * as v from "valibot";
 import { ANGLE_RANGE_DEG, CELL_SIZE_RANGE_M, MAX_CELL_COUNT, SHARE_COUNT_RANGE } from "../geometry/split/splitLimits";
+import { idSchema, pointsSchema, timestampSchema } from "./librarySchemas";
 
 function createRangeSchema({ min, max }) {
   return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 }
 
-const PointSchema = v.object({
-  lat: createRangeSchema({ min: -90, max: 90 }),
-  lng: createRangeSchema({ min: -180, max: 180 }),
-});
-const RingSchema = v.pipe(v.array(PointSchema), v.minLength(3));
-const IndexSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
-const MagnitudeSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
+const pointSchema = v.custom((point) => v.is(pointsSchema, [point]));
+const ringSchema = v.pipe(pointsSchema, v.minLength(3));
+const indexSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
+const magnitudeSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 
-const CellSchema = v.object({
-  index: IndexSchema,
-  polygons: v.pipe(v.array(v.object({ points: RingSchema, holes: v.array(RingSchema) })), v.minLength(1)),
-  areaM2: MagnitudeSchema,
+const cellSchema = v.object({
+  index: indexSchema,
+  polygons: v.pipe(v.array(v.object({ points: ringSchema, holes: v.array(ringSchema) })), v.minLength(1)),
+  areaM2: magnitudeSchema,
 });
 
-const CutSchema = v.object({
-  index: IndexSchema,
-  shareIndex: IndexSchema,
-  start: PointSchema,
-  end: PointSchema,
-  lengthM: MagnitudeSchema,
+const cutSchema = v.object({
+  index: indexSchema,
+  shareIndex: indexSchema,
+  start: pointSchema,
+  end: pointSchema,
+  lengthM: magnitudeSchema,
 });
 
 const COMMON_ENTRIES = {
-  id: v.pipe(v.string(), v.nonEmpty()),
-  measurementId: v.pipe(v.string(), v.nonEmpty()),
-  shapeHash: v.pipe(v.number(), v.safeInteger()),
-  updatedAt: v.pipe(v.string(), v.isoTimestamp()),
-  cells: v.pipe(v.array(CellSchema), v.minLength(1), v.maxLength(MAX_CELL_COUNT)),
-  cuts: v.array(CutSchema),
+  id: idSchema,
+  measurementId: idSchema,
+  shapeHash: v.string(),
+  updatedAt: timestampSchema,
+  cells: v.pipe(v.array(cellSchema), v.minLength(1), v.maxLength(MAX_CELL_COUNT)),
+  cuts: v.array(cutSchema),
 };
 
-export const SplitRecordSchema = v.variant("kind", [
+export const splitRecordSchema = v.variant("kind", [
   v.object({
     ...COMMON_ENTRIES,
     kind: v.literal("grid"),

@@ -1,0 +1,86 @@
+import { applyOpacity, COLORS, MAP_OUTLINE } from "../../theme";
+import { DRAWING_Z_INDEX, EMPTY_DRAWING } from "../mapDrawing";
+
+// Vertices within about a centimetre are one node.
+const NODES_PER_DEGREE = 1e7;
+
+// Below the plot, so that its outline covers the cell edges that run along it.
+const CASING_Z_INDEX = DRAWING_Z_INDEX.plot - 2;
+
+const LINE_WIDTHS = { grid: 1.5, shares: 2.5 };
+
+function buildEdgeGraph(rings) {
+  const nodes = new Map();
+  function getNode(point) {
+    const key = `${Math.round(point.lat * NODES_PER_DEGREE)},${Math.round(point.lng * NODES_PER_DEGREE)}`;
+    if (!nodes.has(key)) {
+      nodes.set(key, { point, neighbors: new Set() });
+    }
+    return nodes.get(key);
+  }
+  for (const ring of rings) {
+    let previous = getNode(ring.at(-1));
+    for (const node of ring.map(getNode)) {
+      node.neighbors.add(previous);
+      previous.neighbors.add(node);
+      previous = node;
+    }
+  }
+  return [...nodes.values()];
+}
+
+/** Walks every edge that is connected to `startNode` depth first, and back, removing each from the graph. */
+function traceComponent(startNode) {
+  const path = [];
+  const stack = [startNode];
+  while (stack.length > 0) {
+    const node = stack.at(-1);
+    path.push(node.point);
+    const [neighbor] = node.neighbors;
+    if (neighbor) {
+      node.neighbors.delete(neighbor);
+      neighbor.neighbors.delete(node);
+      stack.push(neighbor);
+    } else {
+      stack.pop();
+    }
+  }
+  return path;
+}
+
+/** Returns one path for each connected group of cell edges. Each polyline is a native view, so 2,000 cells share one. */
+export function traceCellEdges(cells) {
+  const rings = cells.flatMap(({ polygons }) => polygons.flatMap(({ points, holes }) => [points, ...holes]));
+  return buildEdgeGraph(rings).flatMap((node) => (node.neighbors.size > 0 ? [traceComponent(node)] : []));
+}
+
+/** Returns the lines between the cells of `split`, which may be null. Merge it with the plot's drawing. */
+export function createSplitDrawing(split) {
+  if (!split) {
+    return EMPTY_DRAWING;
+  }
+  const strokeWidth = LINE_WIDTHS[split.kind];
+  const casing = { strokeColor: MAP_OUTLINE.casingColor, strokeWidth: strokeWidth + 1, zIndex: CASING_Z_INDEX };
+  const line = { strokeColor: COLORS.white, strokeWidth, zIndex: CASING_Z_INDEX + 1 };
+  const polylines = traceCellEdges(split.cells).flatMap((points, index) => [
+    { key: `split-casing-${index}`, points, ...casing },
+    { key: `split-line-${index}`, points, ...line },
+  ]);
+  return { ...EMPTY_DRAWING, polylines };
+}
+
+/** Returns the highlight of a selected cell or share. */
+export function createSelectedCellDrawing({ index: cellIndex, polygons }) {
+  return {
+    ...EMPTY_DRAWING,
+    polygons: polygons.map(({ points, holes }, index) => ({
+      key: `split-selection-${cellIndex}-${index}`,
+      points,
+      holes,
+      strokeColor: COLORS.white,
+      strokeWidth: 2.5,
+      fillColor: applyOpacity(COLORS.accent, 0.6),
+      zIndex: DRAWING_Z_INDEX.detail,
+    })),
+  };
+}
