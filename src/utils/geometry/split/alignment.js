@@ -1,6 +1,7 @@
 import { maxBy, round } from "es-toolkit";
 import simplify from "simplify-js";
-import { computeDistance, getPlanarShape, listEdges } from "./planarShape";
+import { computeDistance, listEdges } from "./planarRing";
+import { getPlanarShape } from "./planarShape";
 import { ANGLE_RANGE_DEG } from "./splitLimits";
 
 // A walked or imported side has many vertices. Those within this fraction of the perimeter from a line form one side.

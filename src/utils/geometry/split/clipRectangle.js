@@ -1,4 +1,5 @@
 import { booleanOpWithPolyTree, ClipType, FillRule, PolyTree64 } from "clipper2-ts";
+import { listCorners } from "./planarRing";
 
 // Clipper works on integers. Each side of the rectangle is scaled to this many units.
 const SIDE_UNITS = 2 ** 30;
@@ -8,17 +9,6 @@ const SIDE_UNITS = 2 ** 30;
 const INSET_UNITS = 64;
 const NEAR_SIDE = INSET_UNITS;
 const FAR_SIDE = SIDE_UNITS - INSET_UNITS;
-
-/** Returns the corners in the order that gives a positive signed area. */
-export function listCorners({ left, top, right, bottom }) {
-  return [
-    { x: left, y: top },
-    { x: right, y: top },
-    { x: right, y: bottom },
-    { x: left, y: bottom },
-  ];
-}
-
 const CLIP_PATHS = [listCorners({ left: NEAR_SIDE, top: NEAR_SIDE, right: FAR_SIDE, bottom: FAR_SIDE })];
 
 function convertToUnits(value, min, max) {

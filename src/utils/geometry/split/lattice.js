@@ -1,5 +1,5 @@
-import { clipRectangle, listCorners } from "./clipRectangle";
-import { sumSignedAreas } from "./planarShape";
+import { clipRectangle } from "./clipRectangle";
+import { listCorners, sumSignedAreas } from "./planarRing";
 
 const MAX_SNAP_DISTANCE_M = 0.001;
 
@@ -66,11 +66,14 @@ function bisectRings(rings, axis, position) {
 
 /** Rings whose edges all run along the rectangle's sides enclose all of it or none of it; `areaM2` tells which. */
 function isRectangleFull(rings, areaM2, { left, top, right, bottom }) {
-  return 2 * areaM2 > (right - left) * (bottom - top) && rings.every((ring) =>
-    ring.every(({ x, y }, index) => {
-      const next = ring[(index + 1) % ring.length];
-      return (x === next.x && (x === left || x === right)) || (y === next.y && (y === top || y === bottom));
-    }),
+  return (
+    2 * areaM2 > (right - left) * (bottom - top) &&
+    rings.every((ring) =>
+      ring.every(({ x, y }, index) => {
+        const next = ring[(index + 1) % ring.length];
+        return (x === next.x && (x === left || x === right)) || (y === next.y && (y === top || y === bottom));
+      }),
+    )
   );
 }
 

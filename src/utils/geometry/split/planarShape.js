@@ -2,69 +2,62 @@ import { AppError } from "../../AppError";
 import { computeBounds, computeBoundsCenter } from "../bounds";
 import { computeDestination, measureEdge } from "../geodesic";
 import { createLocalProjection } from "../localProjection";
+import { isSamePoint } from "../ring";
 import { hasSelfIntersection } from "../selfIntersection";
+import {
+  computeDistance,
+  computeSignedArea,
+  listEdges,
+  MAX_EDGE_LENGTH_M,
+  subdivideRing,
+  sumSignedAreas,
+} from "./planarRing";
 import { MAX_SHAPE_RADIUS_M, MIN_CELL_AREA_M2 } from "./splitLimits";
 
-// Up to this length a straight line in the plane stands for a geodesic. It exceeds the largest cell's diagonal.
-const MAX_EDGE_LENGTH_M = 15_000;
+const HOLE_CLEARANCE_M = 2e-5;
 
 // A live preview splits one shape many times. Shapes are immutable.
 const planarShapeCache = new WeakMap();
 
-/** Returns the shoelace area of a ring of `{ x, y }`, positive when it turns from the x axis towards the y axis. */
-export function computeSignedArea(ring) {
-  let doubleArea = 0;
-  for (let index = 2; index < ring.length; index += 1) {
-    const origin = ring[0];
-    const start = ring[index - 1];
-    const end = ring[index];
-    doubleArea += (start.x - origin.x) * (end.y - origin.y) - (end.x - origin.x) * (start.y - origin.y);
-  }
-  return doubleArea / 2;
-}
-
-/** Holes must wind against their outer ring. */
-export function sumSignedAreas(rings) {
-  return rings.reduce((sum, ring) => sum + computeSignedArea(ring), 0);
-}
-
-/** Returns `{ start, end }` for each edge of an implicitly closed ring. */
-export function listEdges(ring) {
-  return ring.map((start, index) => ({ start, end: ring[(index + 1) % ring.length] }));
-}
-
-export function computeDistance(start, end) {
-  return Math.hypot(end.x - start.x, end.y - start.y);
-}
-
-/** Converts a ring, and adds `interpolate(startIndex, endIndex, fraction)` along each overlong edge. */
-function subdivideRing(planarRing, convertVertex, interpolate) {
-  const vertices = [];
-  planarRing.forEach((start, index) => {
-    const endIndex = (index + 1) % planarRing.length;
-    const stepCount = Math.ceil(computeDistance(start, planarRing[endIndex]) / MAX_EDGE_LENGTH_M);
-    vertices.push(convertVertex(start));
-    for (let step = 1; step < stepCount; step += 1) {
-      vertices.push(convertVertex(interpolate(index, endIndex, step / stepCount)));
-    }
-  });
-  return vertices;
-}
-
-function projectRing(points, { project }, isHole) {
-  const vertices = points.map(project);
+function projectRing(points, { project, unproject }, isHole) {
+  const vertices = points.filter((point, index) => !isSamePoint(point, points.at(index - 1))).map(project);
   if (!vertices.every(({ x, y }) => Math.hypot(x, y) <= MAX_SHAPE_RADIUS_M)) {
     throw new AppError("split_shape_too_large", `a vertex is over ${MAX_SHAPE_RADIUS_M} m from the shape's center`);
   }
-  const ring = subdivideRing(
-    vertices,
-    (vertex) => vertex,
-    (startIndex, endIndex, fraction) => {
-      const { lengthM, bearingDeg } = measureEdge(points[startIndex], points[endIndex]);
-      return project(computeDestination(points[startIndex], bearingDeg, lengthM * fraction));
-    },
-  );
+  const ring = subdivideRing(vertices, MAX_EDGE_LENGTH_M, (start, end, fraction) => {
+    const { lengthM, bearingDeg } = measureEdge(unproject(start), unproject(end));
+    return project(computeDestination(unproject(start), bearingDeg, lengthM * fraction));
+  });
   return computeSignedArea(ring) > 0 === isHole ? ring : ring.reverse();
+}
+
+/** Returns a vertex of a counter-clockwise ring, moved inwards along the bisector of its angle. */
+function insetVertex(previous, vertex, next) {
+  const incomingM = computeDistance(previous, vertex);
+  const outgoingM = computeDistance(vertex, next);
+  const tangentX = (vertex.x - previous.x) / incomingM + (next.x - vertex.x) / outgoingM;
+  const tangentY = (vertex.y - previous.y) / incomingM + (next.y - vertex.y) / outgoingM;
+  const normalRad = Math.atan2(tangentX, -tangentY);
+  return {
+    x: vertex.x + HOLE_CLEARANCE_M * Math.cos(normalRad),
+    y: vertex.y + HOLE_CLEARANCE_M * Math.sin(normalRad),
+  };
+}
+
+/** A hole may share a vertex with another ring, but clipping would join the two into a ring that touches itself. */
+function separateTouchingRings(rings) {
+  if (rings.length === 1) {
+    return rings;
+  }
+  const visitedKeys = new Set();
+  return rings.map((ring) =>
+    ring.map((vertex, index) => {
+      const key = `${vertex.x},${vertex.y}`;
+      const isShared = visitedKeys.has(key);
+      visitedKeys.add(key);
+      return isShared ? insetVertex(ring.at(index - 1), vertex, ring[(index + 1) % ring.length]) : vertex;
+    }),
+  );
 }
 
 function projectShape({ points, holes = [] }) {
@@ -75,10 +68,15 @@ function projectShape({ points, holes = [] }) {
     throw new AppError("self_intersection", "shape has crossing edges");
   }
   const projection = createLocalProjection(computeBoundsCenter(computeBounds(points)));
-  const rings = [points, ...holes].map((ring, index) => projectRing(ring, projection, index > 0));
+  const rings = separateTouchingRings(
+    [points, ...holes].map((ring, index) => projectRing(ring, projection, index > 0)),
+  );
   const areaM2 = -sumSignedAreas(rings);
   if (areaM2 < MIN_CELL_AREA_M2) {
-    throw new AppError("split_shape_too_small", `shape area must be at least ${MIN_CELL_AREA_M2} m², received ${areaM2}`);
+    throw new AppError(
+      "split_shape_too_small",
+      `shape area must be at least ${MIN_CELL_AREA_M2} m², received ${areaM2}`,
+    );
   }
   const perimeterM = rings.flatMap(listEdges).reduce((sum, { start, end }) => sum + computeDistance(start, end), 0);
   return { projection, rings, areaM2, perimeterM };
@@ -93,43 +91,4 @@ export function getPlanarShape(shape) {
     planarShapeCache.set(shape, projectShape(shape));
   }
   return planarShapeCache.get(shape);
-}
-
-/**
- * Lays a shape out like a page whose top faces `rotationDeg`: x runs right and y down, in metres from the top left
- * corner of its bounding box. The outer ring's signed area is positive and each hole's negative.
- */
-export function createFrame(shape, rotationDeg) {
-  const { projection, rings, areaM2, perimeterM } = getPlanarShape(shape);
-  const sin = Math.sin((rotationDeg * Math.PI) / 180);
-  const cos = Math.cos((rotationDeg * Math.PI) / 180);
-  // A rotation combined with a reflection, so it is its own inverse.
-  const transform = (x, y) => ({ x: x * cos - y * sin, y: -x * sin - y * cos });
-
-  const frameRings = rings.map((ring) => ring.map(({ x, y }) => transform(x, y)));
-  const left = frameRings[0].reduce((minimum, { x }) => Math.min(minimum, x), Infinity);
-  const top = frameRings[0].reduce((minimum, { y }) => Math.min(minimum, y), Infinity);
-  for (const vertex of frameRings.flat()) {
-    vertex.x -= left;
-    vertex.y -= top;
-  }
-
-  const unproject = ({ x, y }) => projection.unproject(transform(x + left, y + top));
-
-  function unprojectRing(ring) {
-    return subdivideRing(ring, unproject, (startIndex, endIndex, fraction) => ({
-      x: ring[startIndex].x + (ring[endIndex].x - ring[startIndex].x) * fraction,
-      y: ring[startIndex].y + (ring[endIndex].y - ring[startIndex].y) * fraction,
-    }));
-  }
-
-  return {
-    rings: frameRings,
-    widthM: frameRings[0].reduce((maximum, { x }) => Math.max(maximum, x), 0),
-    heightM: frameRings[0].reduce((maximum, { y }) => Math.max(maximum, y), 0),
-    areaM2,
-    perimeterM,
-    unproject,
-    unprojectRing,
-  };
 }

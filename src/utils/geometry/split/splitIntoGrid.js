@@ -1,13 +1,8 @@
 import { AppError } from "../../AppError";
+import { createFrame } from "./frame";
 import { cutAlongLattice } from "./lattice";
-import { createFrame, listEdges, sumSignedAreas } from "./planarShape";
-import {
-  ANGLE_RANGE_DEG,
-  assertInRange,
-  CELL_SIZE_RANGE_M,
-  MAX_CELL_COUNT,
-  MIN_CELL_AREA_M2,
-} from "./splitLimits";
+import { listEdges, sumSignedAreas } from "./planarRing";
+import { ANGLE_RANGE_DEG, assertInRange, CELL_SIZE_RANGE_M, MAX_CELL_COUNT, MIN_CELL_AREA_M2 } from "./splitLimits";
 
 const MAX_OVERHANG_FRACTION = 0.005;
 const MAX_OVERHANG_M = 0.5;
@@ -102,12 +97,10 @@ export function splitIntoGrid(shape, { cellSizeM, rotationDeg = 0 }) {
       details: { maxCellCount: MAX_CELL_COUNT, suggestedCellSizeM: findFittingCellSize(frame, cellSizeM) },
     });
   }
-  return cells.sort(compareReadingOrder).map(({ rings, areaM2 }, index) => ({
-    index,
-    polygon: frame.unprojectRing(rings[0]),
-    holes: rings.slice(1).map(frame.unprojectRing),
-    areaM2,
-  }));
+  return cells.sort(compareReadingOrder).map(({ rings, areaM2 }, index) => {
+    const { points, holes } = frame.unprojectPart(rings);
+    return { index, polygon: points, holes, areaM2 };
+  });
 }
 
 export function isWholeCell({ areaM2 }, cellSizeM) {

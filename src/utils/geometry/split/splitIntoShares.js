@@ -1,7 +1,8 @@
 import { sum } from "es-toolkit";
 import { AppError } from "../../AppError";
+import { createFrame } from "./frame";
 import { cutAlongLattice } from "./lattice";
-import { createFrame, listEdges, sumSignedAreas } from "./planarShape";
+import { listEdges, sumSignedAreas } from "./planarRing";
 import { ANGLE_RANGE_DEG, assertInRange, MIN_CELL_AREA_M2, SHARE_COUNT_RANGE } from "./splitLimits";
 
 const FRACTION_SUM_TOLERANCE = 1e-6;
@@ -106,10 +107,7 @@ export function computeSharesAndCuts(shape, { fractions, bearingDeg = 0 }) {
 
   const shares = partsByShare.map((parts, index) => ({
     index,
-    polygons: parts.map((rings) => ({
-      points: frame.unprojectRing(rings[0]),
-      holes: rings.slice(1).map(frame.unprojectRing),
-    })),
+    polygons: parts.map(frame.unprojectPart),
     areaM2: sumSignedAreas(parts.flat()),
   }));
   const cuts = cutPositions.flatMap((x, shareIndex) =>
