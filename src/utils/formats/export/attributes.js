@@ -1,5 +1,6 @@
 import { isNil, omitBy, round, sumBy } from "es-toolkit";
 import { measureRing } from "../../geometry/geodesic";
+import { computeSlopedArea } from "../../geometry/roofPitch";
 
 const FIGURE_DECIMAL_PLACES = 6;
 
@@ -13,7 +14,7 @@ function listAreaFigures({ shapes, areaM2, perimeterM, roofPitchDeg }) {
     area_m2: areaM2,
     perim_m: perimeterM,
     ...(excludedAreaM2 > 0 && { gross_area_m2: areaM2 + excludedAreaM2, excluded_area_m2: excludedAreaM2 }),
-    ...(roofPitchDeg !== null && { roof_pitch_deg: roofPitchDeg }),
+    ...(roofPitchDeg !== null && { roof_pitch_deg: roofPitchDeg, sloped_area_m2: computeSlopedArea(areaM2, roofPitchDeg) }),
   };
 }
 

@@ -1,5 +1,5 @@
 import { sumBy } from "es-toolkit";
-import { measureRing, measureShape } from "../../geometry/geodesic";
+import { measureEdge, measureRing, measureShape } from "../../geometry/geodesic";
 import { DEFAULT_PLOT_COLOR } from "../../theme";
 
 function createMeasurementFeature(measurement) {
@@ -12,6 +12,7 @@ function createMeasurementFeature(measurement) {
 function createCellFeature(parentFeature, splitKind, { index, polygons, areaM2 }) {
   return {
     name: `${parentFeature.name} #${index + 1}`,
+    number: index + 1,
     note: "",
     kind: splitKind === "grid" ? "cell" : "share",
     color: parentFeature.color,
@@ -47,4 +48,10 @@ export function isSplitFeature({ kind }) {
 
 export function listRings({ points, holes }) {
   return [points, ...holes];
+}
+
+/** Measures the edge that starts at `points[index]`. Returns null for the last vertex of a line. */
+export function measureOutgoingEdge(points, index, kind) {
+  const isLineEnd = kind === "line" && index === points.length - 1;
+  return isLineEnd ? null : measureEdge(points[index], points[(index + 1) % points.length]);
 }

@@ -1,0 +1,70 @@
+import { noop } from "es-toolkit";
+import JSZip from "jszip";
+import { mapInSeries, startExportTask } from "../exportTask";
+import { isSplitFeature } from "../features";
+import { listPlanarLines, listPlanarPolygons } from "../planarGeometry";
+import { sanitizeFileName } from "../sanitizeFileName";
+import { encodeAttributeFile } from "./attributeFile";
+import { encodeShapeFiles, SHAPE_TYPES } from "./shapeFiles";
+
+const WGS84_WKT =
+  'GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137.0,298.257223563]],' +
+  'PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]]';
+
+/** A Shapefile winds outer rings clockwise and holes counter-clockwise, the reverse of GeoJSON. */
+function listPolygonParts(feature) {
+  return listPlanarPolygons(feature)
+    .flat()
+    .map((ring) => ring.reverse());
+}
+
+// A Shapefile holds one geometry type. Cells have a layer of their own, so that no layer's areas add up to twice the land.
+const LAYERS = [
+  { suffix: "", includes: ({ kind }) => kind === "area", shapeType: SHAPE_TYPES.polygon, listParts: listPolygonParts },
+  {
+    suffix: "_lines",
+    includes: ({ kind }) => kind === "line",
+    shapeType: SHAPE_TYPES.polyline,
+    listParts: listPlanarLines,
+  },
+  { suffix: "_split", includes: isSplitFeature, shapeType: SHAPE_TYPES.polygon, listParts: listPolygonParts },
+];
+
+/** JSZip schedules its chunks with setImmediate, which does not yield to the UI on Hermes, so each awaits a checkpoint. */
+function generateZipBytes(zip, passCheckpoint, onProgress) {
+  return new Promise((resolve, reject) => {
+    const stream = zip.generateInternalStream({ type: "uint8array" });
+    stream
+      .accumulate(({ percent }) => {
+        onProgress(percent / 100);
+        stream.pause();
+        passCheckpoint().then(() => stream.resume(), reject);
+      })
+      .then(resolve, reject);
+  });
+}
+
+/** Resolves with a zip of one Shapefile set for each layer in use. `options` is `{ title, signal, onProgress }`. */
+export async function serializeShapefileZip(measurements, { title = "", signal, onProgress = noop } = {}) {
+  const { features, mapPoints, passCheckpoint } = await startExportTask(measurements, {
+    signal,
+    onProgress: (fraction) => onProgress(fraction / 2),
+  });
+  // GIS programs take the first dot for the start of the extension.
+  const baseName = sanitizeFileName(title.replaceAll(".", " "));
+  const zip = new JSZip();
+  for (const { suffix, includes, shapeType, listParts } of LAYERS) {
+    const layerFeatures = features.filter(includes);
+    if (layerFeatures.length > 0) {
+      const records = await mapInSeries(layerFeatures, (feature) => passCheckpoint().then(() => listParts(feature)));
+      const files = {
+        ...(await encodeShapeFiles(shapeType, records, mapPoints)),
+        dbf: await encodeAttributeFile(layerFeatures, passCheckpoint),
+        prj: WGS84_WKT,
+        cpg: "UTF-8",
+      };
+      Object.entries(files).forEach(([extension, content]) => zip.file(`${baseName}${suffix}.${extension}`, content));
+    }
+  }
+  return generateZipBytes(zip, passCheckpoint, (fraction) => onProgress((1 + fraction) / 2));
+}
