@@ -55,3 +55,8 @@ export function measureOutgoingEdge(points, index, kind) {
   const isLineEnd = kind === "line" && index === points.length - 1;
   return isLineEnd ? null : measureEdge(points[index], points[(index + 1) % points.length]);
 }
+
+/** Returns "3" for the third vertex of the outer ring, and "2.3" for the third vertex of the second hole. */
+export function formatVertexNumber(ringIndex, pointIndex) {
+  return ringIndex === 0 ? String(pointIndex + 1) : `${ringIndex}.${pointIndex + 1}`;
+}

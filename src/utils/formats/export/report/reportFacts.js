@@ -1,0 +1,68 @@
+// The facts of the title block under a map, as lists of `{ label, value, remarks? }`.
+import { sumBy } from "es-toolkit";
+import { computeSlopedArea, convertPitchToRise } from "../../../geometry/roofPitch";
+import { computeExcludedArea } from "../attributes";
+
+/** Returns the area in m² with two decimals, as deeds and plans give it. */
+export function formatSquareMeters(areaM2, { formatFixed, getAreaUnitSymbol }) {
+  return `${formatFixed(areaM2, 2)} ${getAreaUnitSymbol("m2")}`;
+}
+
+function listAreaFigures(label, areaM2, localizer) {
+  const { t, formatArea, formatCompoundArea, formatUnitDefinition, getAreaUnitSymbol } = localizer;
+  const squareMeters = formatSquareMeters(areaM2, localizer);
+  if (getAreaUnitSymbol() === getAreaUnitSymbol("m2")) {
+    return [{ label, value: squareMeters }];
+  }
+  return [
+    { label, value: formatArea(areaM2), remarks: [formatCompoundArea(areaM2), formatUnitDefinition()] },
+    { label: t("report.squareMeters"), value: squareMeters },
+  ];
+}
+
+export function listMeasurementFigures({ kind, points, holes, areaM2, perimeterM }, localizer) {
+  const { t, formatLength, formatNumber } = localizer;
+  const pointCount = { label: t("common.points"), value: formatNumber(points.length) };
+  if (kind === "line") {
+    return [{ label: t("common.length"), value: formatLength(perimeterM) }, pointCount];
+  }
+  return [
+    ...listAreaFigures(holes.length > 0 ? t("report.netArea") : t("common.area"), areaM2, localizer),
+    { label: t("common.perimeter"), value: formatLength(perimeterM) },
+    pointCount,
+  ];
+}
+
+export function listMeasurementDetails(measurement, localizer) {
+  const { kind, holes, areaM2, roofPitchDeg, accuracyM, source, updatedAt } = measurement;
+  const { t, formatArea, formatDate, formatEdgeLength, formatNumber } = localizer;
+  const excludedAreaM2 = computeExcludedArea(holes);
+  const hasPitch = kind === "area" && roofPitchDeg !== null;
+  return [
+    holes.length > 0 && { label: t("report.grossArea"), value: formatArea(areaM2 + excludedAreaM2) },
+    holes.length > 0 && { label: t("report.excludedArea"), value: formatArea(excludedAreaM2) },
+    hasPitch && {
+      label: t("report.roofPitch"),
+      value: t("report.roofPitchValue", {
+        degrees: formatNumber(roofPitchDeg, 1),
+        rise: formatNumber(convertPitchToRise(roofPitchDeg), 1),
+      }),
+    },
+    hasPitch && { label: t("report.slopedArea"), value: formatArea(computeSlopedArea(areaM2, roofPitchDeg)) },
+    { label: t("report.method"), value: t(`report.sources.${source}`) },
+    accuracyM !== null && { label: t("report.gpsAccuracy"), value: `±${formatEdgeLength(accuracyM)}` },
+    { label: t("report.updated"), value: formatDate(updatedAt) },
+  ].filter(Boolean);
+}
+
+export function listTotalFigures(measurements, localizer) {
+  const { t, formatLength, formatNumber } = localizer;
+  const lines = measurements.filter(({ kind }) => kind === "line");
+  const totalAreaM2 = sumBy(measurements, ({ areaM2 }) => areaM2);
+  const totalLengthM = sumBy(lines, ({ perimeterM }) => perimeterM);
+  return [
+    ...(lines.length < measurements.length ? listAreaFigures(t("report.totalArea"), totalAreaM2, localizer) : []),
+    ...(lines.length > 0 ? [{ label: t("report.totalLength"), value: formatLength(totalLengthM) }] : []),
+    { label: t("report.measurements"), value: formatNumber(measurements.length) },
+  ];
+}
