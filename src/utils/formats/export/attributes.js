@@ -14,7 +14,10 @@ function listAreaFigures({ shapes, areaM2, perimeterM, roofPitchDeg }) {
     area_m2: areaM2,
     perim_m: perimeterM,
     ...(excludedAreaM2 > 0 && { gross_area_m2: areaM2 + excludedAreaM2, excluded_area_m2: excludedAreaM2 }),
-    ...(roofPitchDeg !== null && { roof_pitch_deg: roofPitchDeg, sloped_area_m2: computeSlopedArea(areaM2, roofPitchDeg) }),
+    ...(roofPitchDeg !== null && {
+      roof_pitch_deg: roofPitchDeg,
+      sloped_area_m2: computeSlopedArea(areaM2, roofPitchDeg),
+    }),
   };
 }
 

@@ -18,7 +18,14 @@ export const LAYERS = {
 };
 
 // Objects that others refer to have fixed handles. All other handles are allocated from FIRST_FREE_HANDLE upwards.
-export const HANDLES = { root: "1", groups: "2", plotStyles: "3", normalPlotStyle: "4", modelSpace: "5", paperSpace: "6" };
+export const HANDLES = {
+  root: "1",
+  groups: "2",
+  plotStyles: "3",
+  normalPlotStyle: "4",
+  modelSpace: "5",
+  paperSpace: "6",
+};
 const FIRST_FREE_HANDLE = 0x10;
 
 const SPACES = [
@@ -74,7 +81,10 @@ function formatTables(extents, allocateHandle) {
     ].join("");
   }
 
-  const lineTypes = ["ByBlock", "ByLayer", "Continuous"].map((name) => ({ name, groups: [3, "", 72, 65, 73, 0, 40, 0] }));
+  const lineTypes = ["ByBlock", "ByLayer", "Continuous"].map((name) => ({
+    name,
+    groups: [3, "", 72, 65, 73, 0, 40, 0],
+  }));
   const layers = [{ name: "0", color: 7 }, ...Object.values(LAYERS)].map(({ name, color }) => ({
     name,
     groups: [62, color, 6, "Continuous", 370, -3, 390, HANDLES.normalPlotStyle],
@@ -122,7 +132,9 @@ function formatClasses() {
     ["ACDBDICTIONARYWDFLT", "AcDbDictionaryWithDefault"],
     ["ACDBPLACEHOLDER", "AcDbPlaceHolder"],
   ]
-    .map(([type, name]) => formatGroups(0, "CLASS", 1, type, 2, name, 3, "ObjectDBX Classes", 90, 0, 91, 1, 280, 0, 281, 0))
+    .map(([type, name]) =>
+      formatGroups(0, "CLASS", 1, type, 2, name, 3, "ObjectDBX Classes", 90, 0, 91, 1, 280, 0, 281, 0),
+    )
     .join("");
 }
 

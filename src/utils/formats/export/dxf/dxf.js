@@ -1,5 +1,5 @@
 import { createLocalProjection } from "../../../geometry/localProjection";
-import { computeCentroid } from "../centroid";
+import { computeCentroid, findLabelPoint } from "../centroid";
 import { mapInSeries, startExportTask } from "../exportTask";
 import { isSplitFeature, listRings } from "../features";
 import { formatDegrees } from "../planarGeometry";
@@ -69,7 +69,7 @@ export async function serializeDxf(measurements, options = {}) {
     const [text, layer] = isSplitFeature(feature)
       ? [String(feature.number), LAYERS.split]
       : [feature.name, LAYERS.label];
-    const center = project(computeCentroid([feature]));
+    const center = project(findLabelPoint(feature));
     return polylines.flat().join("") + formatText(text, layer, center, feature.perimeterM * LABEL_HEIGHT_FRACTION);
   }
 

@@ -62,7 +62,8 @@ export function createLabelLayout() {
     return (position, index) => {
       const previous = isClosed ? positions.at(index - 1) : (positions[index - 1] ?? position);
       const next = positions[index + 1] ?? (isClosed ? positions[0] : position);
-      const isIsolated = Math.max(measureDistance(previous, position), measureDistance(position, next)) > MIN_DOT_SPACING;
+      const isIsolated =
+        Math.max(measureDistance(previous, position), measureDistance(position, next)) > MIN_DOT_SPACING;
       const isDue = !lastNumberedPosition || measureDistance(lastNumberedPosition, position) >= DENSE_NUMBER_SPACING;
       let badge = "";
       if (formatNumber && (isIsolated || isDue)) {

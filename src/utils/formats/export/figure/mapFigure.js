@@ -1,8 +1,13 @@
 import { partition } from "es-toolkit";
-import { computeMetersPerPoint, createScreenProjection, fitCameraToBounds, NO_PADDING } from "../../../geometry/viewport";
+import {
+  computeMetersPerPoint,
+  createScreenProjection,
+  fitCameraToBounds,
+  NO_PADDING,
+} from "../../../geometry/viewport";
 import { COLORS, MAP_OUTLINE, PLOT_COLORS } from "../../../theme";
 import { chooseScaleBarLength } from "../../../units/lengthUnits";
-import { computeCentroid } from "../centroid";
+import { findLabelPoint } from "../centroid";
 import { mapInSeries, startExportTask } from "../exportTask";
 import { formatVertexNumber, isSplitFeature, listRings, measureOutgoingEdge } from "../features";
 import { createLabelLayout } from "./figureLabels";

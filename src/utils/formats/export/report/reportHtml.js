@@ -24,7 +24,12 @@ export async function renderReportHtml({ title, createdAt, overviewPicture, sect
   function renderSummarySheet() {
     return [
       renderHeading({ ...masthead, title }),
-      renderPlan({ picture: overviewPicture, figures: listTotalFigures(measurements, localizer), details: [], finePrint }),
+      renderPlan({
+        picture: overviewPicture,
+        figures: listTotalFigures(measurements, localizer),
+        details: [],
+        finePrint,
+      }),
       tables.renderSummaryTable(measurements),
     ].join("");
   }

@@ -71,7 +71,9 @@ export function createReportTables({ localizer, coordFormat, mapPoints }) {
     const cellColumns = [{ title: t("report.cell"), className: "number" }, ...areaColumns];
     const columns = cells.slice(0, CELLS_PER_ROW).flatMap(() => cellColumns);
     const listCellTexts = ({ index, areaM2 }) => [String(index + 1), ...listAreaCells(areaM2)];
-    const rowsHtml = await mapPoints(chunk(cells, CELLS_PER_ROW), (row) => renderRow(columns, row.flatMap(listCellTexts)));
+    const rowsHtml = await mapPoints(chunk(cells, CELLS_PER_ROW), (row) =>
+      renderRow(columns, row.flatMap(listCellTexts)),
+    );
     const caption = t("report.grid", {
       size: `${formatNumber(parameters.cellSizeM, 2)} ${localizer.getLengthUnitSymbol("m")}`,
       angle: `${formatNumber(parameters.rotationDeg, 1)}°`,
