@@ -38,8 +38,8 @@ export function createHandleAllocator() {
   return () => (nextHandle++).toString(16).toUpperCase();
 }
 
-export function listPointGroups({ x, y }, xCode = 10) {
-  return [xCode, formatMeters(x), xCode + 10, formatMeters(y), xCode + 20, 0];
+export function listPointGroups({ x, y }) {
+  return [10, formatMeters(x), 20, formatMeters(y), 30, 0];
 }
 
 function formatHeader({ origin, extents }, handleSeed) {

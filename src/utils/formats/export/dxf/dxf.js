@@ -4,10 +4,9 @@ import { mapInSeries, startExportTask } from "../exportTask";
 import { isSplitFeature, listRings } from "../features";
 import { formatDegrees } from "../planarGeometry";
 import { createHandleAllocator, formatDrawing, HANDLES, LAYERS, listPointGroups } from "./drawingStructure";
-import { encodeText, formatGroups, formatMeters } from "./groups";
+import { formatGroups, formatMeters, listTextGroups } from "./groups";
 
-const ALIGN_CENTER = 1;
-const ALIGN_MIDDLE = 2;
+const ATTACH_MIDDLE_CENTER = 5;
 const MIN_TEXT_HEIGHT_M = 0.01;
 // Text heights, as fractions of the feature's perimeter and of the drawing's size.
 const LABEL_HEIGHT_FRACTION = 1 / 120;
@@ -45,10 +44,8 @@ export async function serializeDxf(measurements, options = {}) {
 
   function formatText(text, layer, center, heightM) {
     const heightText = formatMeters(Math.max(heightM, MIN_TEXT_HEIGHT_M));
-    return formatEntity("TEXT", layer, [
-      ...[100, "AcDbText", ...listPointGroups(center), 40, heightText, 1, encodeText(text)],
-      ...[72, ALIGN_CENTER, ...listPointGroups(center, 11), 100, "AcDbText", 73, ALIGN_MIDDLE],
-    ]);
+    const placement = [...listPointGroups(center), 40, heightText, 41, 0, 71, ATTACH_MIDDLE_CENTER];
+    return formatEntity("MTEXT", layer, [100, "AcDbMText", ...placement, ...listTextGroups(text)]);
   }
 
   function formatVertex(point) {
