@@ -1,0 +1,41 @@
+import { View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { Icon } from "../../components/Icon";
+import { mergeClassNames } from "../../components/mergeClassNames";
+import { TapTarget } from "../../components/TapTarget";
+import { useLocalizer } from "../../state/AppContext";
+import { COLORS, SHADOWS } from "../../utils/theme";
+
+// Prices such as "Rp 499.000,00" do not fit half of a small screen at the heading size.
+const MAX_LARGE_PRICE_LENGTH = 8;
+
+export function PlanCard({ product, isSelected, isDisabled, onPress }) {
+  const { t } = useLocalizer();
+  const { plan, displayPrice } = product;
+  const name = t(`premium.plans.${plan}.name`);
+  const summary = t(`premium.plans.${plan}.summary`);
+  return (
+    <TapTarget
+      role="radio"
+      aria-label={[name, displayPrice, summary].join(", ")}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      className={mergeClassNames(
+        "min-w-32 flex-1 rounded-card border-2 border-card bg-card px-3.5 py-3",
+        isSelected && "border-accent",
+      )}
+      style={SHADOWS.card}
+      onPress={onPress}
+    >
+      <View className="flex-row items-center justify-between gap-1">
+        <AppText className="shrink font-bold">{name}</AppText>
+        <Icon
+          name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+          color={isSelected ? COLORS.accent : COLORS.secondary}
+        />
+      </View>
+      <AppText variant={displayPrice.length > MAX_LARGE_PRICE_LENGTH ? "row" : "heading"}>{displayPrice}</AppText>
+      <AppText variant="caption">{summary}</AppText>
+    </TapTarget>
+  );
+}
