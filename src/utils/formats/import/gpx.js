@@ -1,0 +1,45 @@
+import { noop } from "es-toolkit";
+import { createLine, createPolygon, createSkippedFeature, parseDegrees } from "./features";
+import { findValue } from "./readXmlTree";
+import { createAttributeRule, GROUP, TEXT, WRAPPER } from "./splitXml";
+
+const POINT = createAttributeRule((element) => ({
+  lat: readDegrees(element, "lat"),
+  lng: readDegrees(element, "lon"),
+}));
+
+export const GPX_RULES = {
+  gpx: GROUP,
+  wpt: createAttributeRule(noop),
+  trk: GROUP,
+  trkseg: WRAPPER,
+  trkpt: POINT,
+  rte: GROUP,
+  rtept: POINT,
+  name: TEXT,
+  desc: TEXT,
+  cmt: TEXT,
+  type: TEXT,
+};
+
+/** An attribute holds one number, so a comma in it can only be a decimal comma. */
+function readDegrees(element, attributeName) {
+  return parseDegrees(element.getAttribute(attributeName)?.replace(",", "."));
+}
+
+function readPath(node) {
+  const points = node.children.filter(({ name }) => name === "trkpt" || name === "rtept").map(({ value }) => value);
+  return {
+    name: findValue(node, "name"),
+    description: findValue(node, "desc") || findValue(node, "cmt"),
+    // The app's own export marks a measured line with this type, and closing it would invent an area.
+    geometries: [findValue(node, "type") === "line" ? createLine(points) : createPolygon([points])],
+  };
+}
+
+/** Returns a feature for each waypoint, route and track. The segments of a track form one ring. */
+export function readGpxFeatures(root) {
+  return root.children
+    .filter(({ name }) => ["wpt", "rte", "trk"].includes(name))
+    .map((node) => (node.name === "wpt" ? createSkippedFeature("", "point") : readPath(node)));
+}
