@@ -7,24 +7,24 @@ import { keepAwake } from "../../src/platform/keepAwake";
 import { network } from "../../src/platform/network";
 
 jest.mock("expo-constants", () => ({ __esModule: true, default: { expoConfig: { version: "1.2.3", extra: {} } } }));
-jest.mock("expo-clipboard/src/ExpoClipboard", () => ({ __esModule: true, default: { setStringAsync: jest.fn() } }));
+jest.mock("expo-clipboard/build/ExpoClipboard", () => ({ __esModule: true, default: { setStringAsync: jest.fn() } }));
 jest.mock("expo-haptics/src/ExpoHaptics", () => ({ __esModule: true, default: { impactAsync: jest.fn() } }));
 jest.mock("../../node_modules/expo-keep-awake/src/ExpoKeepAwake", () => ({
   __esModule: true,
   default: { activate: jest.fn(), deactivate: jest.fn() },
 }));
-jest.mock("expo-network/src/ExpoNetwork", () => ({
+jest.mock("expo-network/build/ExpoNetwork", () => ({
   __esModule: true,
   default: { getNetworkStateAsync: jest.fn(), addListener: jest.fn(() => ({ remove: jest.fn() })) },
 }));
-jest.mock("expo-localization/src/ExpoLocalization", () => ({
+jest.mock("expo-localization/build/ExpoLocalization", () => ({
   getLocales: () => [{ languageTag: "vi-VN", regionCode: "VN", currencyCode: "VND" }],
 }));
 
-const nativeClipboard = jest.requireMock("expo-clipboard/src/ExpoClipboard").default;
+const nativeClipboard = jest.requireMock("expo-clipboard/build/ExpoClipboard").default;
 const nativeHaptics = jest.requireMock("expo-haptics/src/ExpoHaptics").default;
 const nativeKeepAwake = jest.requireMock("../../node_modules/expo-keep-awake/src/ExpoKeepAwake").default;
-const nativeNetwork = jest.requireMock("expo-network/src/ExpoNetwork").default;
+const nativeNetwork = jest.requireMock("expo-network/build/ExpoNetwork").default;
 
 test("the clipboard receives the text unchanged", async () => {
   await clipboard.setText("47.024815,-99.163902");
