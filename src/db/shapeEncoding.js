@@ -8,8 +8,9 @@ export function encodeShape({ points, holes }) {
   for (const ring of rings) {
     values[offset++] = ring.length;
     for (const { lat, lng } of ring) {
-      values[offset++] = lat;
-      values[offset++] = lng;
+      // Adding 0 turns -0 into 0, as the JSON of a backup does, so that the hash survives a restore.
+      values[offset++] = lat + 0;
+      values[offset++] = lng + 0;
     }
   }
   return new Uint8Array(values.buffer);

@@ -44,6 +44,8 @@ export function createLibraryStore({ services, storage, queryClient, showError }
         await photos.deleteOrphanedFiles().catch(noop);
         if (get().pickerMeasurementId) {
           attachPendingPhotos(get().pickerMeasurementId).catch(showError);
+        } else {
+          await photos.deletePickerLeftovers();
         }
       },
 

@@ -1,48 +1,43 @@
 import { useNavigation } from "@react-navigation/native";
-import { LinearGradient } from "expo-linear-gradient";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
+import { GradientCard } from "../../components/GradientCard";
 import { Icon } from "../../components/Icon";
 import { TapTarget } from "../../components/TapTarget";
 import { useLocalizer } from "../../state/AppContext";
-import { ACCENT_GRADIENT, RADII } from "../../utils/theme";
-
-const GRADIENT_DIRECTION = { start: { x: 0.1, y: 0 }, end: { x: 0.9, y: 1 } };
 
 export function TotalsCard({ scope, measurementCount, areaM2 }) {
   const navigation = useNavigation();
   const { t, formatAreaValue, getAreaUnitSymbol, formatCompoundArea } = useLocalizer();
   const compoundArea = formatCompoundArea(areaM2);
   return (
-    <LinearGradient colors={ACCENT_GRADIENT} {...GRADIENT_DIRECTION} style={{ borderRadius: RADII.card }}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-4 py-3.5">
-        <View accessible className="max-w-full">
+    <GradientCard className="flex-row flex-wrap items-center justify-between gap-x-2 py-3.5">
+      <View accessible className="max-w-full">
+        <AppText variant="caption" className="text-white">
+          {t("common.measurementCount", { count: measurementCount })}
+        </AppText>
+        <AppText variant="readout" className="text-white">
+          {formatAreaValue(areaM2)}{" "}
+          <AppText variant="row" className="tracking-[0px] text-white">
+            {getAreaUnitSymbol()}
+          </AppText>
+        </AppText>
+        {compoundArea && (
           <AppText variant="caption" className="text-white">
-            {t("common.measurementCount", { count: measurementCount })}
+            {compoundArea}
           </AppText>
-          <AppText variant="readout" className="text-white">
-            {formatAreaValue(areaM2)}{" "}
-            <AppText variant="row" className="tracking-[0px] text-white">
-              {getAreaUnitSymbol()}
-            </AppText>
-          </AppText>
-          {compoundArea && (
-            <AppText variant="caption" className="text-white">
-              {compoundArea}
-            </AppText>
-          )}
-        </View>
-        <TapTarget
-          aria-label={t("library.showOnMap")}
-          className="min-h-touch max-w-full justify-center"
-          onPress={() => navigation.navigate("LibraryMap", { scope })}
-        >
-          <View className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-card px-3">
-            <Icon name="map-outline" size={17} />
-            <AppText className="shrink font-bold text-accent">{t("library.showOnMap")}</AppText>
-          </View>
-        </TapTarget>
+        )}
       </View>
-    </LinearGradient>
+      <TapTarget
+        aria-label={t("library.showOnMap")}
+        className="min-h-touch max-w-full justify-center"
+        onPress={() => navigation.navigate("LibraryMap", { scope })}
+      >
+        <View className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-card px-3">
+          <Icon name="map-outline" size={17} />
+          <AppText className="shrink font-bold text-accent">{t("library.showOnMap")}</AppText>
+        </View>
+      </TapTarget>
+    </GradientCard>
   );
 }

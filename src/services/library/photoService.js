@@ -10,6 +10,7 @@ import { requireRecord } from "./requireRecord";
 
 const MAX_PHOTO_SIDE_PX = 1600;
 const JPEG_QUALITY = 0.8;
+const PICKER_CACHE_PATH = "ImagePicker/";
 
 function createPhotoIdentity() {
   const id = createUuid();
@@ -106,6 +107,9 @@ export function createPhotoService({ platform, database }) {
         await deletePhotoFiles([photo]);
       }
     },
+
+    /** Deletes the copies that an interrupted `addPickedPhotos` left in the picker's cache. Never rejects. */
+    deletePickerLeftovers: () => fileSystem.deleteEntry(fileSystem.cacheDirectoryUri + PICKER_CACHE_PATH).catch(noop),
 
     /** Deletes the photo files that no row names. It must not run while a photo is being added or restored. */
     async deleteOrphanedFiles() {

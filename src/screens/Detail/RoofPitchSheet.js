@@ -1,0 +1,113 @@
+import { identity } from "es-toolkit";
+import { useState } from "react";
+import { Button } from "../../components/Button";
+import { useMeasurementUpdate } from "../../components/library/useMeasurement";
+import { Sheet } from "../../components/overlays/Sheet";
+import { useOverlays } from "../../components/overlays/useOverlays";
+import { SegmentedControl } from "../../components/SegmentedControl";
+import { TextField } from "../../components/TextField";
+import { useLocalizer } from "../../state/AppContext";
+import {
+  computeSlopedArea,
+  convertPitchToRise,
+  convertRiseToPitch,
+  MAX_ROOF_PITCH_DEG,
+} from "../../utils/geometry/roofPitch";
+
+const NOTATIONS = {
+  degrees: { max: MAX_ROOF_PITCH_DEG, convertToPitch: identity, convertFromPitch: identity },
+  rise: {
+    max: Math.floor(convertPitchToRise(MAX_ROOF_PITCH_DEG)),
+    convertToPitch: convertRiseToPitch,
+    convertFromPitch: convertPitchToRise,
+  },
+};
+
+export function RoofPitchSheet({ measurement, onClose }) {
+  const { t, formatArea, formatNumberInput, parseNumberInput } = useLocalizer();
+  const { showToast } = useOverlays();
+  const update = useMeasurementUpdate(measurement.id);
+  const hasPitch = measurement.roofPitchDeg !== null;
+  const [notation, setNotation] = useState("degrees");
+  const [text, setText] = useState(hasPitch ? formatNumberInput(measurement.roofPitchDeg) : "");
+  const [isEdited, setIsEdited] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const { value, error } = parseNumberInput(text, { min: 0, max: NOTATIONS[notation].max });
+  const pitchDeg = error ? null : NOTATIONS[notation].convertToPitch(value);
+
+  function changeText(newText) {
+    setText(newText);
+    setIsEdited(true);
+  }
+
+  function changeNotation(newNotation) {
+    setNotation(newNotation);
+    if (!error) {
+      setText(formatNumberInput(NOTATIONS[newNotation].convertFromPitch(pitchDeg)));
+    }
+  }
+
+  function savePitch(roofPitchDeg, doneMessage) {
+    update.mutate(
+      { roofPitchDeg },
+      {
+        onSuccess() {
+          showToast(doneMessage);
+          onClose();
+        },
+      },
+    );
+  }
+
+  function submitPitch() {
+    setIsSubmitted(true);
+    if (!error) {
+      // The field shows a rounded value, which must not replace a pitch that the user left alone.
+      savePitch(isEdited ? pitchDeg : measurement.roofPitchDeg, t("detail.roof.saved"));
+    }
+  }
+
+  return (
+    <Sheet
+      title={t("detail.roof.title")}
+      hasUnsavedInput={isEdited}
+      footer={
+        <>
+          <Button label={t("common.save")} isBusy={update.isPending} onPress={submitPitch} />
+          {hasPitch && (
+            <Button
+              variant="plain"
+              label={t("detail.roof.remove")}
+              onPress={() => savePitch(null, t("detail.roof.removed"))}
+            />
+          )}
+        </>
+      }
+      onClose={onClose}
+    >
+      <SegmentedControl
+        label={t("detail.roof.title")}
+        options={Object.keys(NOTATIONS).map((name) => ({ value: name, label: t(`detail.roof.notations.${name}`) }))}
+        value={notation}
+        onChange={changeNotation}
+      />
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        inputMode="decimal"
+        label={t(`detail.roof.notations.${notation}`)}
+        suffix={notation === "degrees" ? "°" : "/ 12"}
+        value={text}
+        error={isSubmitted ? error : undefined}
+        hint={
+          error
+            ? t("detail.roof.hint")
+            : t("detail.roof.preview", { area: formatArea(computeSlopedArea(measurement.areaM2, pitchDeg)) })
+        }
+        onChangeText={changeText}
+        onSubmitEditing={submitPitch}
+      />
+    </Sheet>
+  );
+}
