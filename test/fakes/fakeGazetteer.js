@@ -1,4 +1,9 @@
-// PLACEHOLDER
-export function openTestGazetteer() {
-  return {};
+import path from "node:path";
+import { openSqliteDatabase } from "./sqliteDatabase";
+
+export const GAZETTEER_PATH = path.join(__dirname, "../../assets/gazetteer.db");
+
+/** Opens the real gazetteer asset. */
+export async function openTestGazetteer() {
+  return openSqliteDatabase(GAZETTEER_PATH, { readonly: true });
 }
