@@ -5,18 +5,16 @@ const MAX_AGE_DIFFERENCE_MS = 2000;
 
 /**
  * Returns a function that tells whether each fix of one watch is stale. Where the phone's clock is wrong, every fix
- * seems old, so a fix that is exactly as old on arrival as the one before it counts as current.
+ * seems old, so a fix that is about as old on arrival as the one before it counts as current.
  */
 function createStalenessCheck() {
   let previous = null;
   return function isStale({ timestampMs }) {
-    if (timestampMs <= previous?.timestampMs) {
-      return true;
-    }
+    const isOutOfOrder = timestampMs <= previous?.timestampMs;
     const ageMs = Date.now() - timestampMs;
     const continuesStream = Math.abs(ageMs - previous?.ageMs) <= MAX_AGE_DIFFERENCE_MS;
     previous = { timestampMs, ageMs };
-    return ageMs > MAX_FIX_AGE_MS && !continuesStream;
+    return isOutOfOrder || (ageMs > MAX_FIX_AGE_MS && !continuesStream);
   };
 }
 

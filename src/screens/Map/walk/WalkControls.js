@@ -1,4 +1,75 @@
-// PLACEHOLDER
-export function WalkControls() {
-  return null;
+import { useEffect, useEffectEvent } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { Button } from "../../../components/Button";
+import { IconButton } from "../../../components/IconButton";
+import { useOverlays } from "../../../components/overlays/useOverlays";
+import { useLocalizer, useStores } from "../../../state/AppContext";
+import { COLORS } from "../../../utils/theme";
+import { useLocationWatch } from "../location/useLocationWatch";
+import { useWalkActions } from "./useWalkActions";
+
+/** Reports the first position, and after it only those being recorded, so that the user can look around the map. */
+function usePositionReports(onPositionChange) {
+  const { location, walk } = useStores();
+  const { showError } = useOverlays();
+  const reportFix = useEffectEvent(({ lat, lng }) => onPositionChange({ lat, lng }));
+
+  useEffect(() => {
+    let hasReported = false;
+    location.getState().requestAccess().catch(showError);
+    return walk.subscribe(({ phase, fixStatus, cornerFixes }) => {
+      const { fix, hasSignal } = location.getState();
+      const isMeasuring = fixStatus === "accepted" && (phase === "recording" || cornerFixes !== null);
+      if (hasSignal && (!hasReported || isMeasuring)) {
+        hasReported = true;
+        reportFix(fix);
+      }
+    });
+  }, [location, showError, walk]);
+}
+
+/** The panel's action row in Walk mode. `leading` and `trailing` are the controls that flank Start between walks. */
+export function WalkControls({ leading, trailing, onPositionChange }) {
+  const { t } = useLocalizer();
+  const phase = useStore(useStores().walk, (state) => state.phase);
+  const { startWalk, pauseWalk, resumeWalk, finishWalk, discardWalk } = useWalkActions();
+  useLocationWatch();
+  usePositionReports(onPositionChange);
+
+  if (phase === "idle") {
+    return (
+      <View className="flex-row gap-2">
+        {leading}
+        <Button className="flex-1 px-2" icon="play" label={t("walk.start")} onPress={startWalk} />
+        {trailing}
+      </View>
+    );
+  }
+  const isRecording = phase === "recording";
+  return (
+    <View className="flex-row gap-2">
+      <IconButton
+        variant="square"
+        icon="trash-outline"
+        color={COLORS.danger}
+        label={t("walk.discard.action")}
+        onPress={discardWalk}
+      />
+      <Button
+        variant={isRecording ? "secondary" : "primary"}
+        className="shrink grow px-2"
+        icon={isRecording ? "pause" : "play"}
+        label={isRecording ? t("walk.pause") : t("walk.resume")}
+        onPress={isRecording ? pauseWalk : resumeWalk}
+      />
+      <Button
+        variant={isRecording ? "primary" : "secondary"}
+        className="shrink grow px-2"
+        icon="flag"
+        label={t("walk.finish")}
+        onPress={finishWalk}
+      />
+    </View>
+  );
 }

@@ -1,0 +1,73 @@
+import { useOverlays } from "../../../components/overlays/useOverlays";
+import { useLocalizer, usePlatform, useStores } from "../../../state/AppContext";
+import { getActiveRing } from "../../../utils/draftEdits";
+
+/** Returns the walk store's actions with their questions, confirmations and error messages. */
+export function useWalkActions() {
+  const { t } = useLocalizer();
+  const { haptics } = usePlatform();
+  const { draft, walk } = useStores();
+  const { chooseOption, confirmAction, showToast, showError } = useOverlays();
+  const actions = walk.getState();
+
+  /** The status card explains a missing permission, so a refused start only vibrates. */
+  async function runWithAccess(startMeasuring) {
+    if (!(await startMeasuring())) {
+      haptics.playError();
+    }
+  }
+
+  function chooseStart() {
+    const state = draft.getState();
+    if (state.isDrawingHole || getActiveRing(state).length === 0) {
+      return "append";
+    }
+    return chooseOption({
+      title: t("walk.existing.title"),
+      options: [
+        { value: "append", icon: "git-commit-outline", title: t("walk.existing.append") },
+        { value: "replace", icon: "refresh", tint: "orange", title: t("walk.existing.replace") },
+      ],
+    });
+  }
+
+  async function startWalk() {
+    const choice = await chooseStart();
+    if (choice) {
+      await runWithAccess(actions.startRecording);
+    }
+    if (choice === "replace" && walk.getState().phase === "recording") {
+      draft.getState().clearDraft();
+    }
+  }
+
+  async function finishWalk() {
+    if (await actions.finishWalk()) {
+      haptics.playSuccess();
+      showToast(t("walk.finished"));
+    }
+  }
+
+  async function discardWalk() {
+    const isConfirmed =
+      walk.getState().distanceM === 0 ||
+      (await confirmAction({
+        title: t("walk.discard.title"),
+        message: t("walk.discard.message"),
+        confirmLabel: t("common.discard.confirm"),
+        isDestructive: true,
+      }));
+    if (isConfirmed) {
+      await actions.discardWalk();
+    }
+  }
+
+  return {
+    startWalk: () => startWalk().catch(showError),
+    resumeWalk: () => runWithAccess(actions.startRecording).catch(showError),
+    addCorner: () => runWithAccess(actions.startCorner).catch(showError),
+    finishWalk: () => finishWalk().catch(showError),
+    discardWalk: () => discardWalk().catch(showError),
+    pauseWalk: actions.pauseRecording,
+  };
+}

@@ -1,0 +1,23 @@
+const MAX_GOOD_ACCURACY_M = 5;
+
+/** Returns "good", "fair", or "poor" for an accuracy that the threshold leaves out. */
+export function rateAccuracy(accuracyM, accuracyThresholdM) {
+  if (accuracyM > accuracyThresholdM) {
+    return "poor";
+  }
+  return accuracyM <= MAX_GOOD_ACCURACY_M ? "good" : "fair";
+}
+
+/**
+ * Returns why no fix can be recorded now: "denied", "servicesOff", "coarse", "noSignal", "inaccurate" or "jump".
+ * Returns null while fixes are accepted.
+ */
+export function findGpsProblem({ access, hasSignal, fixStatus }) {
+  if (access !== null && access !== "granted") {
+    return access;
+  }
+  if (!hasSignal) {
+    return "noSignal";
+  }
+  return fixStatus === "accepted" ? null : fixStatus;
+}
