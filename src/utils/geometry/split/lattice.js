@@ -1,7 +1,6 @@
 import { clipRectangle } from "./clipRectangle";
 import { listCorners, sumSignedAreas } from "./planarRing";
-
-const MAX_SNAP_DISTANCE_M = 0.001;
+import { MAX_SNAP_DISTANCE_M } from "./splitLimits";
 
 // Snapping changes an area by less than this fraction of `referenceAreaM2`.
 const SNAP_AREA_FRACTION = 1e-5;

@@ -12,9 +12,10 @@ import {
   subdivideRing,
   sumSignedAreas,
 } from "./planarRing";
-import { MAX_SHAPE_RADIUS_M, MIN_CELL_AREA_M2 } from "./splitLimits";
+import { MAX_SHAPE_RADIUS_M, MAX_SNAP_DISTANCE_M, MIN_CELL_AREA_M2 } from "./splitLimits";
 
-const HOLE_CLEARANCE_M = 2e-5;
+// Snapping to a grid line cannot close this gap.
+const HOLE_CLEARANCE_M = 3 * MAX_SNAP_DISTANCE_M;
 
 // A live preview splits one shape many times. Shapes are immutable.
 const planarShapeCache = new WeakMap();

@@ -11,6 +11,9 @@ export const MIN_CELL_AREA_M2 = 0.01;
 /** Every vertex lies within this distance of the shape's center, where the local projection keeps areas true. */
 export const MAX_SHAPE_RADIUS_M = 500_000;
 
+/** A vertex can move this far, onto a grid line or a cut. */
+export const MAX_SNAP_DISTANCE_M = 0.001;
+
 export function assertInRange(name, value, { min, max }) {
   if (!(Number.isFinite(value) && value >= min && value <= max)) {
     throw new AppError("number_out_of_range", `${name} must be between ${min} and ${max}, received ${value}`, {
