@@ -1,0 +1,124 @@
+import { View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Chip } from "../../../components/Chip";
+import { IconButton } from "../../../components/IconButton";
+import { mergeClassNames } from "../../../components/mergeClassNames";
+import { useOverlays } from "../../../components/overlays/useOverlays";
+import { UnitChip } from "../../../components/units/UnitChip";
+import { useLocalizer, useSettings } from "../../../state/AppContext";
+import { getActiveRing } from "../../../utils/draftEdits";
+import { summarizeAnalysis } from "../../../utils/geometry/shapeAnalysis";
+import { MIN_POINT_COUNTS } from "../../../utils/schemas/librarySchemas";
+import { COLORS } from "../../../utils/theme";
+import { LENGTH_UNITS } from "../../../utils/units/lengthUnits";
+import { useDraft } from "../useDraft";
+
+const DETAIL_CLASS_NAME = "text-[0.875rem] leading-[1.25rem] text-secondary-on-glass";
+
+function LengthUnitChip() {
+  const { t, getLengthUnitSymbol } = useLocalizer();
+  const { chooseOption } = useOverlays();
+  const lengthUnit = useSettings((settings) => settings.lengthUnit);
+  const updateSettings = useSettings((settings) => settings.updateSettings);
+
+  async function chooseUnit() {
+    const options = Object.keys(LENGTH_UNITS).map((code) => ({ value: code, title: t(`units.lengthNames.${code}`) }));
+    const chosenUnit = await chooseOption({ title: t("map.readout.lengthUnit"), options, selectedValue: lengthUnit });
+    if (chosenUnit) {
+      updateSettings({ lengthUnit: chosenUnit });
+    }
+  }
+
+  return (
+    <Chip
+      isSelected
+      label={getLengthUnitSymbol()}
+      aria-label={t("map.readout.changeLengthUnit", { unit: getLengthUnitSymbol() })}
+      trailingIcon="chevron-down"
+      onPress={chooseUnit}
+    />
+  );
+}
+
+/** `figure` is null until the shape has enough points, and `placeholder` names what will show. */
+function MainFigure({ figure, placeholder, isNarrow }) {
+  const isLong = (figure ?? placeholder).length > (isNarrow ? 6 : 9);
+  return (
+    <AppText
+      testID="main-figure"
+      variant={isLong ? "heading" : "readout"}
+      isTabular
+      adjustsFontSizeToFit
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.1}
+      className={mergeClassNames("shrink", figure === null && "text-secondary")}
+    >
+      {figure ?? placeholder}
+    </AppText>
+  );
+}
+
+/** The only part of the panel that renders during a drag. */
+export function Readout({ isNarrow, onMorePress }) {
+  const { t, formatArea, formatAreaValue, formatCompoundArea, formatLength, formatLengthValue } = useLocalizer();
+  const state = useDraft(({ kind, points, holes, isDrawingHole, analysis }) => ({
+    kind,
+    points,
+    holes,
+    isDrawingHole,
+    analysis,
+  }));
+  const { areaM2, excludedAreaM2, perimeterM } = summarizeAnalysis(state);
+  const isLine = state.kind === "line";
+  const hasFigure = state.points.length >= MIN_POINT_COUNTS[state.kind];
+  const figure = isLine ? formatLengthValue(perimeterM) : formatAreaValue(areaM2);
+  const compoundArea = isLine ? null : formatCompoundArea(areaM2);
+
+  function getDetail() {
+    if (state.isDrawingHole) {
+      return { label: t("map.readout.excluded"), value: formatArea(excludedAreaM2) };
+    }
+    return !isLine && state.points.length >= 2 && { label: t("common.perimeter"), value: formatLength(perimeterM) };
+  }
+
+  const detail = getDetail();
+  return (
+    <View>
+      <View className="h-touch flex-row items-center gap-2">
+        <MainFigure
+          figure={hasFigure ? figure : null}
+          placeholder={isLine ? t("common.length") : t("common.area")}
+          isNarrow={isNarrow}
+        />
+        {isLine ? <LengthUnitChip /> : <UnitChip areaM2={areaM2} />}
+        <IconButton
+          variant="plain"
+          icon="ellipsis-horizontal-circle-outline"
+          color={COLORS["secondary-on-glass"]}
+          className="ml-auto"
+          label={t("common.more")}
+          onPress={onMorePress}
+        />
+      </View>
+      {compoundArea && (
+        <AppText
+          isTabular
+          numberOfLines={1}
+          className={mergeClassNames(DETAIL_CLASS_NAME, hasFigure && "font-bold text-ink")}
+        >
+          {hasFigure ? compoundArea : t("map.readout.needsPoints")}
+        </AppText>
+      )}
+      <AppText testID="readout-detail" isTabular adjustsFontSizeToFit numberOfLines={1} className={DETAIL_CLASS_NAME}>
+        {detail && (
+          <>
+            {`${detail.label} `}
+            <AppText className={mergeClassNames(DETAIL_CLASS_NAME, "font-bold text-ink")}>{detail.value}</AppText>
+            {" · "}
+          </>
+        )}
+        {t("common.pointCount", { count: getActiveRing(state).length })}
+      </AppText>
+    </View>
+  );
+}
