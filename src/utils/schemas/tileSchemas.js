@@ -8,6 +8,7 @@ import {
   MIN_REGION_RADIUS_KM,
   MIN_REGION_ZOOM,
 } from "../tiles/regionTiles";
+import { idSchema, timestampSchema } from "./librarySchemas";
 
 export const MAX_LAYER_NAME_LENGTH = 80;
 export const MAX_REGION_NAME_LENGTH = 80;
@@ -26,8 +27,6 @@ export const regionNameSchema = createRequiredTextSchema(MAX_REGION_NAME_LENGTH)
 export const wmsLayerSchema = createRequiredTextSchema(MAX_WMS_LAYER_LENGTH, "wms_layer_required");
 export const attributionSchema = v.pipe(v.string(), v.trim(), v.maxLength(MAX_ATTRIBUTION_LENGTH, "text_too_long"));
 
-const idSchema = v.pipe(v.string(), v.uuid());
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 const regionZoomSchema = v.pipe(createRangeSchema(MIN_REGION_ZOOM, MAX_REGION_ZOOM), v.integer());
 
 function createAddressedSchema(entries) {

@@ -45,15 +45,10 @@ export function findAncestor({ z, x, y }, ancestorZoom) {
   return { z: ancestorZoom, x: x >> (z - ancestorZoom), y: y >> (z - ancestorZoom) };
 }
 
-/** Returns the pixels that `tile` covers in its ancestor's image, whose size is `{ width, height }`. */
-export function computeCropRectangle({ z, x, y }, ancestorZoom, { width, height }) {
+/** Returns the part of its ancestor's image that `tile` covers, in fractions of the image's sides. */
+export function computeCropRectangle({ z, x, y }, ancestorZoom) {
   const scale = 2 ** (z - ancestorZoom);
-  return {
-    originX: Math.floor(((x % scale) * width) / scale),
-    originY: Math.floor(((y % scale) * height) / scale),
-    width: Math.max(1, Math.floor(width / scale)),
-    height: Math.max(1, Math.floor(height / scale)),
-  };
+  return { x: (x % scale) / scale, y: (y % scale) / scale, width: 1 / scale, height: 1 / scale };
 }
 
 /** Returns the tile's key in the database, which is also its file's path inside the tile directory. */

@@ -2,6 +2,7 @@
 import { memoize, pick } from "es-toolkit";
 import { v5 as createNameBasedUuid } from "uuid";
 import { MAX_ZOOM } from "../geometry/viewport";
+import { MIN_REGION_ZOOM } from "./regionTiles";
 
 const hashAddress = memoize((address) => createNameBasedUuid(address, createNameBasedUuid.URL).slice(-12));
 
@@ -30,6 +31,7 @@ export function isImagerySource({ name }) {
 
 /** Lists the sources that a region can be downloaded from: the imagery if its terms allow that, then the layers. */
 export function listDownloadableSources(config, layers) {
-  const imagerySources = config.highDetailSource?.allowsDownloads ? [createHighDetailSource(config)] : [];
+  const { allowsDownloads, maxZoom } = config.highDetailSource ?? {};
+  const imagerySources = allowsDownloads && maxZoom >= MIN_REGION_ZOOM ? [createHighDetailSource(config)] : [];
   return [...imagerySources, ...layers.map(createLayerSource).reverse()];
 }
