@@ -8,7 +8,7 @@ const DEVICES = {
 const SETTLE_DELAY_MS = 600;
 
 const { SCREENSHOT_DEVICE = "phone", SCREENSHOT_LANGUAGE = "en", SCREENSHOT_TEXT_SCALE = "1" } = process.env;
-const OUTPUT_DIRECTORY = `screenshots/${SCREENSHOT_DEVICE}-${SCREENSHOT_LANGUAGE}-${SCREENSHOT_TEXT_SCALE}`;
+export const OUTPUT_DIRECTORY = `screenshots/${SCREENSHOT_DEVICE}-${SCREENSHOT_LANGUAGE}-${SCREENSHOT_TEXT_SCALE}`;
 
 /** A `test` whose page is the open preview, on the device, language and text size that the environment names. */
 export const test = previewTest.extend({
