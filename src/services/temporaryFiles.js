@@ -3,6 +3,9 @@ import { v4 as createUuid } from "uuid";
 // Android's share sheet returns while the receiving app may still have to open the file, for an upload for example.
 export const SHARED_FILE_LIFETIME_MS = 15 * 60 * 1000;
 
+// Where expo-document-picker, expo-image-manipulator and expo-print put a file before the app moves it.
+const NATIVE_OUTPUT_DIRECTORY_PATHS = ["DocumentPicker/", "ImageManipulator/", "Print/"];
+
 const getWorkDirectoryUri = (fileSystem) => `${fileSystem.cacheDirectoryUri}temporary/`;
 const getSharedDirectoryUri = (fileSystem) => `${fileSystem.cacheDirectoryUri}shared/`;
 const getParentUri = (uri) => uri.slice(0, uri.lastIndexOf("/") + 1);
@@ -61,8 +64,10 @@ export async function shareTemporaryFile({ fileSystem, shareSheet }, { uri, mime
 
 /** Deletes what earlier runs of the app left behind. Call it at start-up, before any work begins. Never rejects. */
 export async function deleteLeftoverTemporaryFiles(fileSystem) {
-  const directoryUri = getWorkDirectoryUri(fileSystem);
-  const names = await fileSystem.listDirectory(directoryUri).catch(() => []);
-  await Promise.allSettled(names.map((name) => fileSystem.deleteEntry(`${directoryUri}${name}/`)));
+  const directoryUris = [
+    getWorkDirectoryUri(fileSystem),
+    ...NATIVE_OUTPUT_DIRECTORY_PATHS.map((path) => fileSystem.cacheDirectoryUri + path),
+  ];
+  await Promise.allSettled(directoryUris.map((uri) => fileSystem.deleteEntry(uri)));
   await deleteExpiredSharedFiles(fileSystem);
 }
