@@ -2,8 +2,8 @@
 
 const ORDER_CLAUSES = { date: "changedAt DESC, sortKey", name: "sortKey", area: "areaM2 DESC, sortKey" };
 
-const FOLDER_CHANGED_AT = `max(folders.created_at,
-  coalesce((SELECT max(updated_at) FROM measurements WHERE folder_id = folders.id), ''))`;
+const FOLDER_CHANGED_AT =
+  "coalesce((SELECT max(updated_at) FROM measurements WHERE folder_id = folders.id), folders.created_at)";
 
 const SELECT_FOLDERS = `
   SELECT folders.id, folders.name, folders.sort_key AS sortKey, project_id AS projectId, projects.name AS projectName,

@@ -2,7 +2,7 @@ import { computeBounds } from "../utils/geometry/bounds";
 import { createThumbnailPath } from "../utils/geometry/thumbnailPath";
 import { createSortKey, normalizeSearchText } from "../utils/textKeys";
 import { buildScopeCondition } from "./scopeCondition";
-import { decodeShape, encodeShape, hashEncodedShape } from "./shapeEncoding";
+import { flattenShape, hashFlatShape, unflattenShape } from "./shapeEncoding";
 import { upsertRows } from "./upsertRows";
 
 const SELECT_RECORDS = `
@@ -11,7 +11,7 @@ const SELECT_RECORDS = `
   FROM measurements JOIN measurement_shapes ON measurement_id = id`;
 
 function convertRowToRecord({ rings, ...fields }) {
-  return { ...fields, ...decodeShape(rings) };
+  return { ...fields, ...unflattenShape(JSON.parse(rings)) };
 }
 
 async function selectRecords(database, clauses, parameters) {
@@ -61,9 +61,10 @@ export function listMeasurementVersions(database) {
 
 /** Inserts or overwrites whole records, and derives the columns that lists need. */
 export async function upsertMeasurements(transaction, measurements) {
-  const shapeRows = measurements.map((measurement) => ({
-    measurement_id: measurement.id,
-    rings: encodeShape(measurement),
+  const flatShapes = measurements.map(flattenShape);
+  const shapeRows = measurements.map(({ id }, index) => ({
+    measurement_id: id,
+    rings: JSON.stringify(flatShapes[index]),
   }));
   const rows = measurements.map((measurement, index) => {
     const bounds = computeBounds(measurement.points);
@@ -76,7 +77,7 @@ export async function upsertMeasurements(transaction, measurements) {
       accuracy_m: measurement.accuracyM,
       source: measurement.source,
       created_at: measurement.createdAt,
-      shape_hash: hashEncodedShape(shapeRows[index].rings),
+      shape_hash: hashFlatShape(flatShapes[index]),
       thumbnail_path: createThumbnailPath(measurement, bounds),
       ...bounds,
       ...createAttributeColumns(measurement),

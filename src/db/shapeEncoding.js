@@ -1,40 +1,36 @@
-// A shape is stored as little-endian 64-bit floats. Each ring, the outline first, is its vertex count followed by the
-// latitude and longitude of every vertex.
+// A shape is stored as one JSON array of numbers: for each ring, the outline first, its vertex count and then the
+// latitude and longitude of every vertex. It is not a BLOB, because expo-sqlite's web build returns the BLOBs of
+// consecutive rows as views of one reused buffer.
 
-export function encodeShape({ points, holes }) {
-  const rings = [points, ...holes];
-  const values = new Float64Array(rings.reduce((valueCount, ring) => valueCount + 1 + 2 * ring.length, 0));
-  let offset = 0;
-  for (const ring of rings) {
-    values[offset++] = ring.length;
+export function flattenShape({ points, holes = [] }) {
+  const values = [];
+  for (const ring of [points, ...holes]) {
+    values.push(ring.length);
     for (const { lat, lng } of ring) {
-      // Adding 0 turns -0 into 0, as the JSON of a backup does, so that the hash survives a restore.
-      values[offset++] = lat + 0;
-      values[offset++] = lng + 0;
+      // Adding 0 turns -0 into 0, as JSON does, so that a shape has the same hash before and after it is stored.
+      values.push(lat + 0, lng + 0);
     }
   }
-  return new Uint8Array(values.buffer);
+  return values;
 }
 
-export function decodeShape(bytes) {
-  // The copy starts at offset 0 of its buffer, which a Float64Array needs for alignment.
-  const values = new Float64Array(new Uint8Array(bytes).buffer);
+export function unflattenShape(values) {
   const rings = [];
   let offset = 0;
   while (offset < values.length) {
     const ring = [];
-    const vertexCount = values[offset++];
-    while (ring.length < vertexCount) {
-      ring.push({ lat: values[offset++], lng: values[offset++] });
+    const endOffset = offset + 1 + 2 * values[offset];
+    for (offset += 1; offset < endOffset; offset += 2) {
+      ring.push({ lat: values[offset], lng: values[offset + 1] });
     }
     rings.push(ring);
   }
   return { points: rings[0], holes: rings.slice(1) };
 }
 
-/** Returns a 64-bit, non-cryptographic hash of the bytes from `encodeShape`, as text. */
-export function hashEncodedShape(bytes) {
-  const words = new Uint32Array(bytes.buffer);
+/** Returns a 64-bit, non-cryptographic hash of the result of `flattenShape`, as text. */
+export function hashFlatShape(values) {
+  const words = new Uint32Array(new Float64Array(values).buffer);
   let lowHash = 0;
   let highHash = 0;
   for (let index = 0; index < words.length; index += 1) {
@@ -44,7 +40,7 @@ export function hashEncodedShape(bytes) {
   return [highHash, lowHash].map((hash) => (hash >>> 0).toString(16).padStart(8, "0")).join("");
 }
 
-/** Returns the value of `measurements.shape_hash` for `shape`. It is the same on every device. */
+/** Returns the value of `measurements.shape_hash` for `shape`. Splits store it, so its definition must not change. */
 export function computeShapeHash(shape) {
-  return hashEncodedShape(encodeShape(shape));
+  return hashFlatShape(flattenShape(shape));
 }

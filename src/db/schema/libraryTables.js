@@ -55,7 +55,7 @@ CREATE INDEX measurements_by_bounds ON measurements (south, north, west, east);
 
 CREATE TABLE measurement_shapes (
   measurement_id TEXT PRIMARY KEY NOT NULL REFERENCES measurements (id) ON DELETE CASCADE,
-  rings BLOB NOT NULL
+  rings TEXT NOT NULL
 );
 
 CREATE TABLE photos (
