@@ -1,5 +1,6 @@
 import { computeBounds } from "../utils/geometry/bounds";
 import { createThumbnailPath } from "../utils/geometry/thumbnailPath";
+import { createCheckpoint } from "../utils/scheduling";
 import { createSortKey, normalizeSearchText } from "../utils/textKeys";
 import { buildScopeCondition } from "./scopeCondition";
 import { flattenShape, hashFlatShape, unflattenShape } from "./shapeEncoding";
@@ -59,31 +60,42 @@ export function listMeasurementVersions(database) {
   return database.getAllAsync("SELECT id, updated_at AS updatedAt, shape_hash AS shapeHash FROM measurements", []);
 }
 
-/** Inserts or overwrites whole records, and derives the columns that lists need. */
-export async function upsertMeasurements(transaction, measurements) {
-  const flatShapes = measurements.map(flattenShape);
-  const shapeRows = measurements.map(({ id }, index) => ({
-    measurement_id: id,
-    rings: JSON.stringify(flatShapes[index]),
-  }));
-  const rows = measurements.map((measurement, index) => {
-    const bounds = computeBounds(measurement.points);
-    return {
-      id: measurement.id,
-      folder_id: measurement.folderId,
-      kind: measurement.kind,
-      area_m2: measurement.areaM2,
-      perimeter_m: measurement.perimeterM,
-      accuracy_m: measurement.accuracyM,
-      source: measurement.source,
-      created_at: measurement.createdAt,
-      shape_hash: hashFlatShape(flatShapes[index]),
-      thumbnail_path: createThumbnailPath(measurement, bounds),
-      ...bounds,
-      ...createAttributeColumns(measurement),
-    };
-  });
-  await upsertRows(transaction, "measurements", rows);
+async function convertRecordToRows(measurement, passCheckpoint) {
+  const flatShape = flattenShape(measurement);
+  await passCheckpoint();
+  const shapeRow = { measurement_id: measurement.id, rings: JSON.stringify(flatShape) };
+  await passCheckpoint();
+  const shapeHash = hashFlatShape(flatShape);
+  await passCheckpoint();
+  const bounds = computeBounds(measurement.points);
+  const measurementRow = {
+    id: measurement.id,
+    folder_id: measurement.folderId,
+    kind: measurement.kind,
+    area_m2: measurement.areaM2,
+    perimeter_m: measurement.perimeterM,
+    accuracy_m: measurement.accuracyM,
+    source: measurement.source,
+    created_at: measurement.createdAt,
+    shape_hash: shapeHash,
+    thumbnail_path: createThumbnailPath(measurement, bounds),
+    ...bounds,
+    ...createAttributeColumns(measurement),
+  };
+  await passCheckpoint();
+  return { measurementRow, shapeRow };
+}
+
+/** Inserts or overwrites whole records, and derives the columns that lists need. It yields between passes over a shape. */
+export async function upsertMeasurements(transaction, measurements, passCheckpoint = createCheckpoint()) {
+  const measurementRows = [];
+  const shapeRows = [];
+  for (const measurement of measurements) {
+    const { measurementRow, shapeRow } = await convertRecordToRows(measurement, passCheckpoint);
+    measurementRows.push(measurementRow);
+    shapeRows.push(shapeRow);
+  }
+  await upsertRows(transaction, "measurements", measurementRows);
   await upsertRows(transaction, "measurement_shapes", shapeRows);
 }
 

@@ -1,6 +1,7 @@
 // Coordinates have a table of their own, so that no list, search or rename reads or rewrites them.
 // Triggers keep each folder's totals, so that opening a folder does not scan it. The total area is an integer number of
 // square millimetres, because adding and subtracting floating-point areas would drift.
+// The library-wide sort indexes end with search_text, so that a search reads the table only for the rows that match.
 export const LIBRARY_TABLES = `
 CREATE TABLE projects (
   id TEXT PRIMARY KEY NOT NULL,
@@ -48,9 +49,9 @@ CREATE TABLE measurements (
 CREATE INDEX measurements_by_folder_and_date ON measurements (folder_id, updated_at DESC, sort_key);
 CREATE INDEX measurements_by_folder_and_name ON measurements (folder_id, sort_key);
 CREATE INDEX measurements_by_folder_and_area ON measurements (folder_id, area_m2 DESC, perimeter_m DESC);
-CREATE INDEX measurements_by_date ON measurements (updated_at DESC, sort_key);
-CREATE INDEX measurements_by_name ON measurements (sort_key);
-CREATE INDEX measurements_by_area ON measurements (area_m2 DESC, perimeter_m DESC);
+CREATE INDEX measurements_by_date ON measurements (updated_at DESC, sort_key, search_text);
+CREATE INDEX measurements_by_name ON measurements (sort_key, search_text);
+CREATE INDEX measurements_by_area ON measurements (area_m2 DESC, perimeter_m DESC, search_text);
 CREATE INDEX measurements_by_bounds ON measurements (south, north, west, east);
 
 CREATE TABLE measurement_shapes (

@@ -85,7 +85,7 @@ export function FiguresCard({ measurement }) {
   return (
     <Card className="gap-2.5 py-3.5">
       {isArea ? <AreaReadout areaM2={areaM2} /> : <LengthReadout lengthM={perimeterM} />}
-      {hasCrossingEdges && <Notice tone="warning" message={t("detail.edgesCross")} />}
+      {hasCrossingEdges && <Notice tone="warning" message={t("map.edgesCross")} />}
       <FigureRow figures={basicFigures} />
       {exclusionFigures && <FigureRow figures={exclusionFigures} className="border-t border-divider pt-2.5" />}
       {roofFigures && <FigureRow figures={roofFigures} className="border-t border-divider pt-2.5" />}

@@ -30,20 +30,25 @@ export function RoofPitchSheet({ measurement, onClose }) {
   const hasPitch = measurement.roofPitchDeg !== null;
   const [notation, setNotation] = useState("degrees");
   const [text, setText] = useState(hasPitch ? formatNumberInput(measurement.roofPitchDeg) : "");
+  // Kept apart from the text, which a change of notation rounds. It is null while the text is not a valid pitch.
+  const [pitchDeg, setPitchDeg] = useState(measurement.roofPitchDeg);
   const [isEdited, setIsEdited] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  const { value, error } = parseNumberInput(text, { min: 0, max: NOTATIONS[notation].max });
-  const pitchDeg = error ? null : NOTATIONS[notation].convertToPitch(value);
+  const parseText = (typedText, notationName) => parseNumberInput(typedText, { min: 0, max: NOTATIONS[notationName].max });
 
-  function changeText(newText) {
+  function changeText(newText, notationName = notation) {
+    const { value, error } = parseText(newText, notationName);
     setText(newText);
-    setIsEdited(true);
+    setPitchDeg(error ? null : NOTATIONS[notationName].convertToPitch(value));
+    setIsEdited(newText !== "");
   }
 
   function changeNotation(newNotation) {
     setNotation(newNotation);
-    if (!error) {
+    if (pitchDeg === null) {
+      changeText(text, newNotation);
+    } else {
       setText(formatNumberInput(NOTATIONS[newNotation].convertFromPitch(pitchDeg)));
     }
   }
@@ -62,9 +67,8 @@ export function RoofPitchSheet({ measurement, onClose }) {
 
   function submitPitch() {
     setIsSubmitted(true);
-    if (!error) {
-      // The field shows a rounded value, which must not replace a pitch that the user left alone.
-      savePitch(isEdited ? pitchDeg : measurement.roofPitchDeg, t("detail.roof.saved"));
+    if (pitchDeg !== null) {
+      savePitch(pitchDeg, t("detail.roof.saved"));
     }
   }
 
@@ -99,13 +103,13 @@ export function RoofPitchSheet({ measurement, onClose }) {
         label={t(`detail.roof.notations.${notation}`)}
         suffix={notation === "degrees" ? "°" : "/ 12"}
         value={text}
-        error={isSubmitted ? error : undefined}
+        error={isSubmitted && pitchDeg === null ? parseText(text, notation).error : undefined}
         hint={
-          error
+          pitchDeg === null
             ? t("detail.roof.hint")
             : t("detail.roof.preview", { area: formatArea(computeSlopedArea(measurement.areaM2, pitchDeg)) })
         }
-        onChangeText={changeText}
+        onChangeText={(newText) => changeText(newText)}
         onSubmitEditing={submitPitch}
       />
     </Sheet>

@@ -5,6 +5,7 @@ import { Section } from "../../components/Section";
 import { useCopyText } from "../../components/useCopyText";
 import { useLocalizer } from "../../state/AppContext";
 import { formatCoordinateForClipboard } from "../../utils/coordinates/formatCoordinate";
+import { measureRing } from "../../utils/geometry/geodesic";
 import { listRings } from "../../utils/geometry/ring";
 import { VertexRow } from "./VertexRow";
 
@@ -14,9 +15,10 @@ const MAX_COPIED_POINT_COUNT = 20_000;
 const getVertexKey = (_point, index) => String(index);
 
 function RingHeading({ ring, ringIndex }) {
-  const { t } = useLocalizer();
+  const { t, formatArea } = useLocalizer();
   const { showToast } = useOverlays();
   const copyText = useCopyText();
+  const holeAreaM2 = useMemo(() => (ringIndex === 0 ? null : measureRing(ring).areaM2), [ring, ringIndex]);
 
   function copyRing() {
     if (ring.length > MAX_COPIED_POINT_COUNT) {
@@ -29,7 +31,7 @@ function RingHeading({ ring, ringIndex }) {
   return (
     <View className="w-full max-w-content self-center px-4 pb-3 pt-4">
       <Section
-        title={ringIndex === 0 ? t("common.points") : t("detail.points.holeTitle", { number: ringIndex })}
+        title={ringIndex === 0 ? t("common.points") : t("detail.points.holeTitle", { number: ringIndex, area: formatArea(holeAreaM2) })}
         action={{ label: t("detail.points.copyAll"), onPress: copyRing }}
       />
     </View>

@@ -128,6 +128,12 @@ export function LibraryBrowser({ scope, summaryQuery, title, listContainerPage, 
     ),
   };
 
+  const widenAction = isSearching && isContainer && !isSearchWidened && {
+    variant: "tinted",
+    label: t("library.searchEverywhere"),
+    onPress: () => setIsSearchWidened(true),
+  };
+
   return (
     <Screen {...(selectionControls ?? browsingControls)}>
       <LibraryList
@@ -144,25 +150,8 @@ export function LibraryBrowser({ scope, summaryQuery, title, listContainerPage, 
             onChangeSearchText={changeSearchText}
           />
         }
-        emptyState={
-          isSearching ? (
-            <EmptyState icon="search" tint="grey" message={t("library.noMatches", { text: searchText.trim() })} />
-          ) : (
-            emptyState
-          )
-        }
-        afterItems={
-          isSearching &&
-          isContainer &&
-          !isSearchWidened && (
-            <Button
-              variant="tinted"
-              icon="search"
-              label={t("library.searchEverywhere")}
-              onPress={() => setIsSearchWidened(true)}
-            />
-          )
-        }
+        emptyState={isSearching ? <EmptyState icon="search" tint="grey" message={t("library.noMatches")} action={widenAction} /> : emptyState}
+        afterItems={widenAction && <Button {...widenAction} />}
       />
     </Screen>
   );

@@ -13,11 +13,11 @@ export function LibraryList({ query, header, emptyState, renderItem, afterItems 
     }
   }
 
-  const isEmpty = query.data && !query.isError && !query.isPlaceholderData;
+  const items = (!query.isError && query.data) || [];
   return (
     <FlatList
       testID="library-list"
-      data={query.isError ? [] : query.data}
+      data={items}
       keyExtractor={getItemKey}
       renderItem={renderItem}
       contentContainerClassName={CONTENT_CLASS_NAME}
@@ -25,12 +25,14 @@ export function LibraryList({ query, header, emptyState, renderItem, afterItems 
       windowSize={7}
       onEndReached={loadNextPage}
       ListHeaderComponent={header}
-      ListEmptyComponent={isEmpty ? emptyState : <QueryFallback query={query} />}
+      ListEmptyComponent={query.isSuccess ? emptyState : <QueryFallback query={query} />}
       ListFooterComponent={
-        <View className="gap-3">
-          {afterItems}
-          <AdSlot />
-        </View>
+        items.length > 0 && (
+          <View className="gap-3">
+            {afterItems}
+            <AdSlot />
+          </View>
+        )
       }
     />
   );

@@ -20,6 +20,7 @@ import { PlotLabels } from "./PlotLabels";
 
 // Each plot is two native views.
 const MAX_DRAWN_PLOT_COUNT = 150;
+const MAX_DRAWN_VERTEX_COUNT = 10_000;
 const INITIAL_PANEL_HEIGHT = 120;
 
 /** Draws the plots of `scope` that are in view. A scope of selected measurements shows vertex numbers instead of names. */
@@ -44,7 +45,7 @@ export function ScopeMap({ scope, summary }) {
     enabled: viewport !== null,
   });
   const plots = useMemo(
-    () => (viewport && query.data ? query.data.map((plot) => reduceShapeToViewport(plot, viewport)) : []),
+    () => (viewport && query.data ? query.data.map((plot) => reduceShapeToViewport(plot, viewport, MAX_DRAWN_VERTEX_COUNT / query.data.length)) : []),
     [query.data, viewport],
   );
   const drawing = useMemo(() => mergeDrawings(plots.map((plot) => createPlotDrawing(plot.id, plot))), [plots]);

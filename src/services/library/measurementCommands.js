@@ -41,7 +41,7 @@ export function createMeasurementCommands(database, photos) {
           measurements.push(createRecord(input, timestamp));
           await passCheckpoint();
         }
-        await measurementRepository.upsertMeasurements(transaction, measurements.slice(-batch.length));
+        await measurementRepository.upsertMeasurements(transaction, measurements.slice(-batch.length), passCheckpoint);
         onProgress?.(measurements.length / inputs.length);
       }
       await passCheckpoint();
