@@ -1,11 +1,11 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
 import { noop } from "es-toolkit";
 import { assertReportFits } from "../../utils/formats/export/exportLimits";
-import { mapInSeries } from "../../utils/formats/export/exportTask";
 import { REPORT_FIGURE_WIDTH } from "../../utils/formats/export/figure/figureSize";
 import { renderReportHtml } from "../../utils/formats/export/report/reportHtml";
 import { A4_PAGE_SIZE_PT } from "../../utils/formats/export/report/reportStyle";
 import { computeBounds } from "../../utils/geometry/bounds";
+import { mapInSeries } from "../../utils/mapInSeries";
 import { createCheckpoint, throwIfCancelled } from "../../utils/scheduling";
 import { convertStorageError } from "../../utils/storageErrors";
 import { deleteTemporaryFile } from "../temporaryFiles";

@@ -1,6 +1,6 @@
 import { chunk, maxBy, meanBy } from "es-toolkit";
 import { wrapLongitude } from "../../geometry/bounds";
-import { listRings } from "./features";
+import { listRings } from "../../geometry/ring";
 
 /** Returns a ring's area and first moments in the plane of degrees from `origin`, all positive for either winding. */
 function computeRingMoments(ring, origin) {

@@ -1,9 +1,11 @@
 import Papa from "papaparse";
 import { formatCoordinate } from "../../coordinates/formatCoordinate";
 import { convertToUtm } from "../../coordinates/utm";
+import { listRings } from "../../geometry/ring";
+import { mapInSeries } from "../../mapInSeries";
 import { createAttributes } from "./attributes";
-import { mapInSeries, startExportTask } from "./exportTask";
-import { listRings, measureOutgoingEdge } from "./features";
+import { startExportTask } from "./exportTask";
+import { measureOutgoingEdge } from "./features";
 import { formatDegrees } from "./planarGeometry";
 
 // Without a byte order mark, Excel reads the file in the system's legacy code page.

@@ -1,6 +1,7 @@
 import { noop, sumBy } from "es-toolkit";
+import { listRings } from "../../geometry/ring";
 import { createCheckpoint } from "../../scheduling";
-import { listFeatures, listRings } from "./features";
+import { listFeatures } from "./features";
 
 const POINTS_PER_BATCH = 250;
 
@@ -30,13 +31,4 @@ export async function startExportTask(measurements, { signal, onProgress = noop 
   }
 
   return { features, mapPoints, passCheckpoint };
-}
-
-/** Maps with an asynchronous function, one item at a time, so that a checkpoint pauses the whole loop. */
-export async function mapInSeries(items, mapItem) {
-  const results = [];
-  for (const item of items) {
-    results.push(await mapItem(item, results.length));
-  }
-  return results;
 }

@@ -46,10 +46,6 @@ export function isSplitFeature({ kind }) {
   return kind === "cell" || kind === "share";
 }
 
-export function listRings({ points, holes }) {
-  return [points, ...holes];
-}
-
 /** Measures the edge that starts at `points[index]`. Returns null for the last vertex of a line. */
 export function measureOutgoingEdge(points, index, kind) {
   const isLineEnd = kind === "line" && index === points.length - 1;

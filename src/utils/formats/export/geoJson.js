@@ -1,5 +1,6 @@
+import { mapInSeries } from "../../mapInSeries";
 import { createAttributes } from "./attributes";
-import { mapInSeries, startExportTask } from "./exportTask";
+import { startExportTask } from "./exportTask";
 import { formatDegrees, listPlanarLines, listPlanarPolygons } from "./planarGeometry";
 
 const formatArray = (items) => `[${items.join(",")}]`;

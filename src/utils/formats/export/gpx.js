@@ -1,4 +1,5 @@
-import { mapInSeries, startExportTask } from "./exportTask";
+import { mapInSeries } from "../../mapInSeries";
+import { startExportTask } from "./exportTask";
 import { createTextElement, XML_DECLARATION } from "./markup";
 import { formatDegrees } from "./planarGeometry";
 

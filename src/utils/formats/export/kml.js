@@ -1,7 +1,8 @@
 import { uniq } from "es-toolkit";
+import { mapInSeries } from "../../mapInSeries";
 import { applyOpacity, MAP_OUTLINE, PLOT_COLORS } from "../../theme";
 import { createAttributes } from "./attributes";
-import { mapInSeries, startExportTask } from "./exportTask";
+import { startExportTask } from "./exportTask";
 import { isSplitFeature } from "./features";
 import { createTextElement, escapeMarkup, XML_DECLARATION } from "./markup";
 import { formatDegrees, listPlanarLines, listPlanarPolygons } from "./planarGeometry";

@@ -1,7 +1,9 @@
 import { createLocalProjection } from "../../../geometry/localProjection";
+import { listRings } from "../../../geometry/ring";
+import { mapInSeries } from "../../../mapInSeries";
 import { computeCentroid, findLabelPoint } from "../centroid";
-import { mapInSeries, startExportTask } from "../exportTask";
-import { isSplitFeature, listRings } from "../features";
+import { startExportTask } from "../exportTask";
+import { isSplitFeature } from "../features";
 import { formatDegrees } from "../planarGeometry";
 import { createHandleAllocator, formatDrawing, HANDLES, LAYERS, listPointGroups } from "./drawingStructure";
 import { formatGroups, formatMeters, listTextGroups } from "./groups";

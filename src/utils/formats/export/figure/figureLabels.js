@@ -1,5 +1,5 @@
 // Chooses the labels that fit without overlapping. Positions are in the figure's units, with y pointing down.
-import { areaD as computeSignedArea } from "clipper2-ts";
+import { computeDistance, computeSignedArea } from "../../../geometry/split/planarRing";
 import { drawBadge, drawLabel, drawVertexDot, estimateTextWidth, getBadgeRadius } from "./svgParts";
 
 const LABEL_GAP = 2;
@@ -10,7 +10,6 @@ const MIN_DOT_SPACING = 12;
 // Vertices that lie closer together than this are numbered at intervals, so that the outline stays visible.
 const DENSE_NUMBER_SPACING = 44;
 
-const measureDistance = (start, end) => Math.hypot(end.x - start.x, end.y - start.y);
 const interpolate = (start, end, fraction) => ({
   x: start.x + (end.x - start.x) * fraction,
   y: start.y + (end.y - start.y) * fraction,
@@ -18,7 +17,7 @@ const interpolate = (start, end, fraction) => ({
 
 /** Returns the unit vector that bisects the outer angle at `vertex`, or points up where the path turns back. */
 function computeOutwardDirection(previous, vertex, next, isOutsideOnLeft) {
-  const [inLength, outLength] = [measureDistance(previous, vertex) || 1, measureDistance(vertex, next) || 1];
+  const [inLength, outLength] = [computeDistance(previous, vertex) || 1, computeDistance(vertex, next) || 1];
   const tangentX = (vertex.x - previous.x) / inLength + (next.x - vertex.x) / outLength;
   const tangentY = (vertex.y - previous.y) / inLength + (next.y - vertex.y) / outLength;
   const length = Math.hypot(tangentX, tangentY) * (isOutsideOnLeft ? 1 : -1);
@@ -31,7 +30,7 @@ export function createLabelLayout() {
 
   function reserveCircles(centers, radius) {
     const isFree = centers.every((center) =>
-      occupiedCircles.every((circle) => measureDistance(center, circle) >= radius + circle.radius + LABEL_GAP),
+      occupiedCircles.every((circle) => computeDistance(center, circle) >= radius + circle.radius + LABEL_GAP),
     );
     if (isFree) {
       occupiedCircles.push(...centers.map((center) => ({ ...center, radius })));
@@ -44,7 +43,7 @@ export function createLabelLayout() {
 
   /** `getText` is called only for an edge that may be long enough, because measuring an edge is slow. */
   function placeEdgeLabel(start, end, getText) {
-    const edgeLength = measureDistance(start, end);
+    const edgeLength = computeDistance(start, end);
     const text = edgeLength >= MIN_LABELLED_EDGE_LENGTH && getText();
     if (!text || estimateTextWidth(text) + EDGE_LABEL_MARGIN > edgeLength) {
       return "";
@@ -63,8 +62,8 @@ export function createLabelLayout() {
       const previous = isClosed ? positions.at(index - 1) : (positions[index - 1] ?? position);
       const next = positions[index + 1] ?? (isClosed ? positions[0] : position);
       const isIsolated =
-        Math.max(measureDistance(previous, position), measureDistance(position, next)) > MIN_DOT_SPACING;
-      const isDue = !lastNumberedPosition || measureDistance(lastNumberedPosition, position) >= DENSE_NUMBER_SPACING;
+        Math.max(computeDistance(previous, position), computeDistance(position, next)) > MIN_DOT_SPACING;
+      const isDue = !lastNumberedPosition || computeDistance(lastNumberedPosition, position) >= DENSE_NUMBER_SPACING;
       let badge = "";
       if (formatNumber && (isIsolated || isDue)) {
         const text = formatNumber(index);

@@ -1,15 +1,17 @@
 import { partition } from "es-toolkit";
+import { listRings } from "../../../geometry/ring";
 import {
   computeMetersPerPoint,
   createScreenProjection,
   fitCameraToBounds,
   NO_PADDING,
 } from "../../../geometry/viewport";
+import { mapInSeries } from "../../../mapInSeries";
 import { COLORS, MAP_OUTLINE, PLOT_COLORS } from "../../../theme";
 import { chooseScaleBarLength } from "../../../units/lengthUnits";
 import { findLabelPoint } from "../centroid";
-import { mapInSeries, startExportTask } from "../exportTask";
-import { formatVertexNumber, isSplitFeature, listRings, measureOutgoingEdge } from "../features";
+import { startExportTask } from "../exportTask";
+import { formatVertexNumber, isSplitFeature, measureOutgoingEdge } from "../features";
 import { createLabelLayout } from "./figureLabels";
 import { FIGURE_ASPECT_RATIO } from "./figureSize";
 import { drawNorthArrow, drawPath, drawScaleBar, formatPathData } from "./svgParts";

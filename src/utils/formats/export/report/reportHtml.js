@@ -1,4 +1,5 @@
-import { mapInSeries, startExportTask } from "../exportTask";
+import { mapInSeries } from "../../../mapInSeries";
+import { startExportTask } from "../exportTask";
 import { renderHeading, renderNote, renderPhotos, renderPlan, renderText } from "./reportBlocks";
 import { listMeasurementDetails, listMeasurementFigures, listTotalFigures } from "./reportFacts";
 import { REPORT_STYLE } from "./reportStyle";

@@ -1,6 +1,7 @@
 import { chunk } from "es-toolkit";
-import { mapInSeries } from "../exportTask";
-import { formatVertexNumber, listRings, measureOutgoingEdge } from "../features";
+import { listRings } from "../../../geometry/ring";
+import { mapInSeries } from "../../../mapInSeries";
+import { formatVertexNumber, measureOutgoingEdge } from "../features";
 import { renderRow, renderTable } from "./reportBlocks";
 import { formatSquareMeters } from "./reportFacts";
 

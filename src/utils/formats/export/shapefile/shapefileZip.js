@@ -1,6 +1,7 @@
 import { noop } from "es-toolkit";
 import JSZip from "jszip";
-import { mapInSeries, startExportTask } from "../exportTask";
+import { mapInSeries } from "../../../mapInSeries";
+import { startExportTask } from "../exportTask";
 import { isSplitFeature } from "../features";
 import { listPlanarLines, listPlanarPolygons } from "../planarGeometry";
 import { sanitizeFileName } from "../sanitizeFileName";
@@ -10,6 +11,9 @@ import { encodeShapeFiles, SHAPE_TYPES } from "./shapeFiles";
 const WGS84_WKT =
   'GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137.0,298.257223563]],' +
   'PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]]';
+
+// Without streamFiles, JSZip emits nothing until a whole entry is done, and so cannot be paused.
+const ZIP_OPTIONS = { type: "uint8array", streamFiles: true, compression: "DEFLATE", compressionOptions: { level: 1 } };
 
 /** A Shapefile winds outer rings clockwise and holes counter-clockwise, the reverse of GeoJSON. */
 function listPolygonParts(feature) {
@@ -33,7 +37,7 @@ const LAYERS = [
 /** JSZip schedules its chunks with setImmediate, which does not yield to the UI on Hermes, so each awaits a checkpoint. */
 function generateZipBytes(zip, passCheckpoint, onProgress) {
   return new Promise((resolve, reject) => {
-    const stream = zip.generateInternalStream({ type: "uint8array" });
+    const stream = zip.generateInternalStream(ZIP_OPTIONS);
     stream
       .accumulate(({ percent }) => {
         onProgress(percent / 100);
