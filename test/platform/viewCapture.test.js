@@ -1,13 +1,11 @@
 import { NativeModules } from "react-native";
+import { viewCapture } from "../../src/platform/viewCapture";
 
 const VIEW_TAG = 42;
-const captureRef = jest.fn();
-
-// The library reads its native module when it is first required.
-NativeModules.RNViewShot = { captureRef };
-const { viewCapture } = require("../../src/platform/viewCapture");
 
 test("captures the referenced view as a base64 PNG", async () => {
+  // jest-expo's preset mocks the native module.
+  const { captureRef } = NativeModules.RNViewShot;
   captureRef.mockResolvedValue("iVBORw0KGgo=");
 
   const base64 = await viewCapture.capturePng({ current: VIEW_TAG });

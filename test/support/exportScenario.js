@@ -13,7 +13,11 @@ export function createExportedMeasurement({ services }, fields = {}) {
 /** Exports `scope` as the screen does, and resolves with the shared file. */
 export async function exportScope({ platform, services, stores }, scope, request, options) {
   const content = await services.exports.loadContent(scope);
-  const context = { localizer: stores.localizer.getState(), settings: stores.settings.getState(), stage: OFFLINE_STAGE };
+  const context = {
+    localizer: stores.localizer.getState(),
+    settings: stores.settings.getState(),
+    stage: OFFLINE_STAGE,
+  };
   await services.exports.shareExport({ content, title: content.name, ...context, ...request }, options);
   return platform.shareSheet.sharedFiles.at(-1);
 }

@@ -109,7 +109,12 @@ describe.each(VECTOR_FORMATS)("%s", (format) => {
     const { app, scope } = await startWithMeasurement({ points });
     const controller = new AbortController();
 
-    const result = exportScope(app, scope, { format }, { signal: controller.signal, onProgress: () => controller.abort() });
+    const result = exportScope(
+      app,
+      scope,
+      { format },
+      { signal: controller.signal, onProgress: () => controller.abort() },
+    );
 
     await expect(result).rejects.toMatchObject({ code: "cancelled" });
     expect(app.platform.shareSheet.sharedFiles).toEqual([]);
@@ -117,11 +122,14 @@ describe.each(VECTOR_FORMATS)("%s", (format) => {
   });
 });
 
-test.each(["kml", "shapefile", "pdf", "png"])("a full disk fails %s with disk_full and leaves no file", async (format) => {
-  const { app, scope } = await startWithMeasurement();
-  app.platform.fileSystem.setDiskFull(true);
+test.each(["kml", "shapefile", "pdf", "png"])(
+  "a full disk fails %s with disk_full and leaves no file",
+  async (format) => {
+    const { app, scope } = await startWithMeasurement();
+    app.platform.fileSystem.setDiskFull(true);
 
-  await expect(exportScope(app, scope, { format, stage: STAGE })).rejects.toMatchObject({ code: "disk_full" });
+    await expect(exportScope(app, scope, { format, stage: STAGE })).rejects.toMatchObject({ code: "disk_full" });
 
-  expect(listCachedUris(app).filter((uri) => !uri.includes("/Print/"))).toEqual([]);
-});
+    expect(listCachedUris(app).filter((uri) => !uri.includes("/Print/"))).toEqual([]);
+  },
+);

@@ -15,7 +15,9 @@ beforeEach(async () => {
 });
 
 function createCircle(pointCount) {
-  return Array.from({ length: pointCount }, (_, index) => computeDestination(DEFAULT_ORIGIN, (360 * index) / pointCount, 900));
+  return Array.from({ length: pointCount }, (_, index) =>
+    computeDestination(DEFAULT_ORIGIN, (360 * index) / pointCount, 900),
+  );
 }
 
 async function readReport({ folderId }, request) {
@@ -23,7 +25,10 @@ async function readReport({ folderId }, request) {
   const document = new DOMParser().parseFromString(app.platform.pdfRenderer.renderedDocuments.at(-1).html, "text/html");
   const listElements = (tagName, parent = document) => [...parent.getElementsByTagName(tagName)];
   const listTexts = (tagName, parent) => listElements(tagName, parent).map(({ textContent }) => textContent);
-  const readFact = (term) => [term.textContent, [...term.nextSibling.childNodes].map(({ textContent }) => textContent).join("; ")];
+  const readFact = (term) => [
+    term.textContent,
+    [...term.nextSibling.childNodes].map(({ textContent }) => textContent).join("; "),
+  ];
   return {
     listElements,
     listTexts,
@@ -132,7 +137,10 @@ test("lists saved shares and the cuts between them", async () => {
 
 test("lists the cells of a saved grid", async () => {
   const measurement = await createExportedMeasurement(app);
-  await app.services.splits.saveSplit(measurement, computeSplit(measurement, "grid", { cellSizeM: 50, rotationDeg: 0 }));
+  await app.services.splits.saveSplit(
+    measurement,
+    computeSplit(measurement, "grid", { cellSizeM: 50, rotationDeg: 0 }),
+  );
 
   const [, gridTable] = (await readReport(measurement)).tables;
 
@@ -142,7 +150,9 @@ test("lists the cells of a saved grid", async () => {
 test("keeps markup in a name and a note as text", async () => {
   const text = '<script>alert("1")</script> & {{count}}';
 
-  const { listElements, listTexts } = await readReport(await createExportedMeasurement(app, { name: text, note: text }));
+  const { listElements, listTexts } = await readReport(
+    await createExportedMeasurement(app, { name: text, note: text }),
+  );
 
   expect(listElements("script")).toEqual([]);
   expect([...listTexts("h1"), ...listTexts("p")].filter((content) => content === text)).toHaveLength(2);

@@ -6,7 +6,8 @@ async function readRows(measurements, options) {
   return Papa.parse(await serializeCsv(measurements, options), { header: true, skipEmptyLines: true }).data;
 }
 
-const createLineFrom = (point) => createMeasurement({ kind: "line", points: [point, { ...point, lng: point.lng - 1 }] });
+const createLineFrom = (point) =>
+  createMeasurement({ kind: "line", points: [point, { ...point, lng: point.lng - 1 }] });
 
 test("starts with a byte order mark, so that Excel reads UTF-8", async () => {
   expect(await serializeCsv([FENCE])).toMatch(/^\uFEFFname,/);

@@ -77,7 +77,9 @@ test("a line break in a name cannot start a group", async () => {
 test("gives every object its own handle, below $HANDSEED", async () => {
   const [header, ...objects] = await readObjects([PLOT_WITH_GRID, FENCE]);
 
-  const handles = objects.flatMap(({ listValues }) => [...listValues(5), ...listValues(105)]).map((text) => parseInt(text, 16));
+  const handles = objects
+    .flatMap(({ listValues }) => [...listValues(5), ...listValues(105)])
+    .map((text) => parseInt(text, 16));
   expect(new Set(handles).size).toBe(handles.length);
   expect(Math.max(...handles)).toBeLessThan(parseInt(header.listValues(5)[0], 16));
 });

@@ -8,8 +8,13 @@ const FIRST_RECORD_CONTENT_OFFSET = 108;
 const DBF_HEADER_LENGTH_OFFSET = 8;
 
 async function readZip(measurements) {
-  const zip = await JSZip.loadAsync(await serializeShapefileZip(measurements, { title: "Plot 1.2" }), { checkCRC32: true });
-  return { names: Object.keys(zip.files), readFile: (extension) => zip.file(`Plot 1 2.${extension}`).async("nodebuffer") };
+  const zip = await JSZip.loadAsync(await serializeShapefileZip(measurements, { title: "Plot 1.2" }), {
+    checkCRC32: true,
+  });
+  return {
+    names: Object.keys(zip.files),
+    readFile: (extension) => zip.file(`Plot 1 2.${extension}`).async("nodebuffer"),
+  };
 }
 
 function readFirstRecordRings(shp) {

@@ -1,6 +1,7 @@
 import { noop } from "es-toolkit";
 import JSZip from "jszip";
 import { mapInSeries } from "../../../mapInSeries";
+import { concatenateBytes, consumeZipStream } from "../../../zip/zipStreams";
 import { startExportTask } from "../exportTask";
 import { isSplitFeature } from "../features";
 import { listPlanarLines, listPlanarPolygons } from "../planarGeometry";
@@ -34,20 +35,6 @@ const LAYERS = [
   { suffix: "_split", includes: isSplitFeature, shapeType: SHAPE_TYPES.polygon, listParts: listPolygonParts },
 ];
 
-/** JSZip schedules its chunks with setImmediate, which does not yield to the UI on Hermes, so each awaits a checkpoint. */
-function generateZipBytes(zip, passCheckpoint, onProgress) {
-  return new Promise((resolve, reject) => {
-    const stream = zip.generateInternalStream(ZIP_OPTIONS);
-    stream
-      .accumulate(({ percent }) => {
-        onProgress(percent / 100);
-        stream.pause();
-        passCheckpoint().then(() => stream.resume(), reject);
-      })
-      .then(resolve, reject);
-  });
-}
-
 /** Resolves with a zip of one Shapefile set for each layer in use. `options` is `{ title, signal, onProgress }`. */
 export async function serializeShapefileZip(measurements, { title = "", signal, onProgress = noop } = {}) {
   const { features, mapPoints, passCheckpoint } = await startExportTask(measurements, {
@@ -70,5 +57,11 @@ export async function serializeShapefileZip(measurements, { title = "", signal, 
       Object.entries(files).forEach(([extension, content]) => zip.file(`${baseName}${suffix}.${extension}`, content));
     }
   }
-  return generateZipBytes(zip, passCheckpoint, (fraction) => onProgress((1 + fraction) / 2));
+  const chunks = [];
+  await consumeZipStream(zip.generateInternalStream(ZIP_OPTIONS), (chunk, { percent }) => {
+    chunks.push(chunk);
+    onProgress((1 + percent / 100) / 2);
+    return passCheckpoint();
+  });
+  return concatenateBytes(chunks);
 }
