@@ -7,7 +7,9 @@ export function createBaseLayer(mapType, directoryZoomRange) {
   const options = { maxZoom: MAX_ZOOM, zIndex: -1 };
   if (directoryZoomRange && mapType !== "standard") {
     const { minZoom, maxZoom } = directoryZoomRange;
-    return L.tileLayer("/tiles/{z}/{x}/{y}.jpg", { ...options, minNativeZoom: minZoom, maxNativeZoom: maxZoom });
+    // Each level above the directory's first needs four times as many tiles, so farther views stay grey.
+    const zooms = { minZoom: minZoom - 2, minNativeZoom: minZoom, maxNativeZoom: maxZoom };
+    return L.tileLayer("/tiles/{z}/{x}/{y}.jpg", { ...options, ...zooms });
   }
   const FarmlandLayer = L.GridLayer.extend({ createTile: (tile) => createFarmlandCanvas(tile, mapType) });
   return new FarmlandLayer(options);
