@@ -98,8 +98,8 @@ test("editing a large import", async ({ page }) => {
   await captureScreen(page, "map-edit-large");
 });
 
-test("first launch over a country", async ({ page }) => {
-  await showCamera(page, { center: { lat: 39, lng: -97 }, zoom: 4 });
+test("first use from afar", async ({ page }) => {
+  await showCamera(page, { center: { lat: 47.02, lng: -99.16 }, zoom: 12 });
   await updateSettings(page, { areaUnit: "rai" });
-  await captureScreen(page, "map-first-launch");
+  await captureScreen(page, "map-first-use-far");
 });

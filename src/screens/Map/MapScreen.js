@@ -18,6 +18,7 @@ import { useDraft } from "./useDraft";
 import { useInputMode } from "./useInputMode";
 import { useMapCommands } from "./useMapCommands";
 import { useRouteParams } from "./useRouteParams";
+import { WalkStatusCard } from "./walk/WalkStatusCard";
 
 const PANEL_MARGIN = 12;
 // The panel's height at the default text size, used until its first layout.
@@ -57,7 +58,7 @@ export function MapScreen() {
     if (hasSelection) {
       return <VertexCard commands={commands} />;
     }
-    return null;
+    return mode === "walk" ? <WalkStatusCard /> : null;
   }
 
   const card = renderCard();

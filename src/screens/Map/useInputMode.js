@@ -5,6 +5,6 @@ import { useStores } from "../../state/AppContext";
 export function useInputMode() {
   const { mapView, walk } = useStores();
   const chosenMode = useStore(mapView, (state) => state.mode);
-  const isWalking = useStore(walk, (state) => (state.phase ?? "idle") !== "idle");
+  const isWalking = useStore(walk, (state) => state.phase !== "idle");
   return { mode: isWalking ? "walk" : chosenMode, isWalking };
 }

@@ -12,7 +12,7 @@ const REVEAL_MARGIN = 40;
 
 // Below this zoom a field is too small to work on.
 export const MIN_WORKING_ZOOM = 13;
-const WORKING_ZOOM = 17;
+const WORKING_ZOOM = 18;
 
 /** Returns the screen's operations that involve both the camera and the draft. */
 export function useMapCommands(mapRef, findSnap) {
@@ -45,6 +45,14 @@ export function useMapCommands(mapRef, findSnap) {
     }
   }
 
+  function appendAndReveal(point) {
+    const isAdded = draft.getState().appendVertex(point);
+    if (isAdded) {
+      revealPoint(point);
+    }
+    return isAdded;
+  }
+
   /** The second tap of a double tap can arrive before the new vertex has its handle. */
   function isNearLastVertex(point) {
     const lastPoint = getActiveRing(draft.getState()).at(-1);
@@ -71,9 +79,10 @@ export function useMapCommands(mapRef, findSnap) {
     },
 
     async appendByCoordinates() {
-      const point = await openOverlay(CoordinateEntrySheet, { previousPoint: getActiveRing(draft.getState()).at(-1) });
-      if (point && draft.getState().appendVertex(point)) {
-        revealPoint(point);
+      const previousPoint = getActiveRing(draft.getState()).at(-1);
+      const point = await openOverlay(CoordinateEntrySheet, { previousPoint, onAdd: appendAndReveal });
+      if (point) {
+        appendAndReveal(point);
       }
     },
 

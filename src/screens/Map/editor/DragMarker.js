@@ -6,7 +6,7 @@ import { getRing } from "../../../utils/draftEdits";
 import { measureEdge } from "../../../utils/geometry/geodesic";
 import { createScreenProjection } from "../../../utils/geometry/viewport";
 import { useDraft } from "../useDraft";
-import { DRAG_LIFT } from "./Handle";
+import { DRAG_LIFT } from "./useHandleDrag";
 
 const RING_SIZE = 32;
 const MIN_LABELLED_EDGE_LENGTH = 110;
