@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { createTestPlatform } from "../fakes/createTestPlatform";
 import { findMap, pressControl, renderApp, tapMap } from "./renderApp";
 import { DEFAULT_ORIGIN } from "./shapes";
@@ -38,4 +39,10 @@ export function getMainFigure() {
 
 export function getReadoutDetail() {
   return screen.getByTestId("readout-detail");
+}
+
+/** Returns `emit(handlerName, translationX, translationY)`, which plays one event of a handle's pan gesture. */
+export function getPanGesture(testId) {
+  return (handlerName, translationX = 0, translationY = 0) =>
+    act(async () => getByGestureTestId(testId).handlers[handlerName]({ translationX, translationY }, true));
 }
