@@ -14,7 +14,6 @@ const MAP_OPTIONS = {
   keyboard: false,
   maxZoom: MAX_ZOOM,
   minZoom: MIN_ZOOM,
-  preferCanvas: true,
   trackResize: false,
   zoomAnimation: false,
   zoomControl: false,
