@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit";
 import * as v from "valibot";
 import { MAX_ZOOM, MIN_ZOOM } from "../utils/geometry/viewport";
 import { getRegionCamera } from "../utils/regionCameras";
@@ -24,7 +25,7 @@ export function createMapViewStore({ services, storage }) {
     showsFirstUseHint: true,
     lastFolderId: null,
 
-    setCamera: ({ center, zoom }) => set({ camera: { center, zoom } }),
+    setCamera: ({ center, zoom }) => set({ camera: { center, zoom: clamp(zoom, MIN_ZOOM, MAX_ZOOM) } }),
     setMode: (mode) => set({ mode }),
     setLastFolderId: (lastFolderId) => set({ lastFolderId }),
     hideFirstUseHint: () => set({ showsFirstUseHint: false }),

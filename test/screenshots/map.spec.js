@@ -40,6 +40,9 @@ test("drawing and saving", async ({ page }) => {
   await captureScreen(page, "map-center-selected");
 
   await pressByKey(page, "map.addPoint");
+  await pressByKey(page, "map.modes.walk", { role: "radio" });
+  await captureScreen(page, "map-walk");
+
   await pressByKey(page, "map.modes.tap", { role: "radio" });
   await tapScaledOffsets(page, [[-60, 130]]);
   await updateSettings(page, { areaUnit: "rai" });

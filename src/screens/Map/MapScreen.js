@@ -31,7 +31,7 @@ export function MapScreen() {
   const mapRef = useRef(null);
   const [viewport, setViewport] = useState(null);
   const [panelHeight, setPanelHeight] = useState(INITIAL_PANEL_HEIGHT);
-  const { mode } = useInputMode();
+  const { mode, isWalking } = useInputMode();
   const hasSelection = useDraft((state) => state.selection !== null);
   const savedPlots = useSavedPlots(viewport);
   const commands = useMapCommands(mapRef, savedPlots.findSnap);
@@ -55,7 +55,7 @@ export function MapScreen() {
         <ProgressCard label={t("map.edit.opening")} progress={editOpening.progress} onCancel={editOpening.cancel} />
       );
     }
-    if (hasSelection) {
+    if (hasSelection && !isWalking) {
       return <VertexCard commands={commands} />;
     }
     return mode === "walk" ? <WalkStatusCard /> : null;

@@ -24,7 +24,7 @@ export function isSameVertex(first, second) {
 }
 
 /** Keeps the earlier of two `candidates` that are too close, and widens the spacing until few enough remain. */
-function thinHandles(candidates, spacing = MIN_HANDLE_SPACING) {
+function thinHandles(candidates, spacing) {
   const handles = [];
   for (const candidate of candidates) {
     if (handles.every(({ position }) => measureSpacing(position, candidate.position) >= spacing)) {
@@ -66,7 +66,7 @@ function listRingEdges(vertices, vertexCount, isClosed) {
  * a `point` and a `position`; a midpoint's `vertex` is the one that it would insert. `edges` are those in view, longest
  * first. `selection` keeps its handle wherever vertices crowd.
  */
-export function layOutHandles(displayRings, viewport, { isClosed, selection }) {
+export function layOutHandles(displayRings, viewport, { isClosed, isDrawingHole, selection }) {
   const { project, unproject } = createScreenProjection(viewport);
   const ringVertices = displayRings.map(({ points, indexes }, ringIndex) =>
     points.map((point, index) => ({
@@ -82,7 +82,9 @@ export function layOutHandles(displayRings, viewport, { isClosed, selection }) {
     .filter(({ position }) => isInView(position, viewport))
     .reverse();
   const selectedVertices = visibleVertices.filter(({ vertex }) => isSameVertex(vertex, selection));
-  const spacedVertices = thinHandles([...selectedVertices, ...visibleVertices]);
+  // Tightly packed handles would hide a detailed outline.
+  const spacing = visibleVertices.length > MAX_VERTEX_HANDLE_COUNT ? MIN_TOUCH_TARGET_SIZE : MIN_HANDLE_SPACING;
+  const spacedVertices = thinHandles([...selectedVertices, ...visibleVertices], spacing);
 
   const edges = ringVertices
     .flatMap((vertices, ringIndex) => listRingEdges(vertices, displayRings[ringIndex].vertexCount, isClosed))
@@ -95,7 +97,9 @@ export function layOutHandles(displayRings, viewport, { isClosed, selection }) {
       break;
     }
     const isClear = (handle) => measureSpacing(handle.position, position) >= MIN_TOUCH_TARGET_SIZE / 2;
-    if (spacedVertices.every(isClear) && midpointHandles.every(isClear)) {
+    // The midpoints of other rings would swallow the taps that place a new hole beside them.
+    const isOtherRing = isDrawingHole && start.vertex.ringIndex < displayRings.length - 1;
+    if (!isOtherRing && spacedVertices.every(isClear) && midpointHandles.every(isClear)) {
       const vertex = { ...start.vertex, vertexIndex: start.vertex.vertexIndex + 1 };
       midpointHandles.push({ vertex, point: unproject(position), position, touchSize: MIN_TOUCH_TARGET_SIZE });
     }

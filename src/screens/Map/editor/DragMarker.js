@@ -50,14 +50,14 @@ export function DragMarker({ viewport }) {
 
   return (
     <>
-      {labels.map((label, index) => (
-        <MapLabel key={index} {...label} />
-      ))}
       <View
         pointerEvents="none"
         className="absolute w-0.5 bg-white"
         style={{ left: position.x - 1, top: position.y + RING_SIZE / 2, height: DRAG_LIFT - RING_SIZE / 2 }}
       />
+      {labels.map((label, index) => (
+        <MapLabel key={index} {...label} />
+      ))}
       <MapAnchor position={position}>
         <View
           className="items-center justify-center rounded-full border-[3px] border-white bg-accent/20"

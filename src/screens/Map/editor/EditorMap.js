@@ -34,8 +34,14 @@ export function EditorMap({ mapRef, viewport, savedPlots, onViewportIdle, ...can
     [shape, viewport],
   );
   const layout = useMemo(
-    () => viewport && layOutHandles(displayRings, viewport, { isClosed: shape.kind === "area", selection }),
-    [displayRings, selection, shape.kind, viewport],
+    () =>
+      viewport &&
+      layOutHandles(displayRings, viewport, {
+        isClosed: shape.kind === "area",
+        isDrawingHole: shape.isDrawingHole,
+        selection,
+      }),
+    [displayRings, selection, shape, viewport],
   );
   const shapeDrawing = useMemo(
     () => (displayRings ? createShapeDrawing(displayRings, { ...shape, color, drag }) : {}),

@@ -33,7 +33,7 @@ export function VertexCard({ commands }) {
         <AppText isTabular maxFontSizeMultiplier={1.2} className="shrink text-[0.875rem] font-bold leading-[1.125rem]">
           {coordinates}
         </AppText>
-        <Icon name="pencil" size={14} />
+        <Icon name="create-outline" size={17} />
       </TapTarget>
       <IconButton
         variant="square"
