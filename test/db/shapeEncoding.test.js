@@ -2,8 +2,11 @@ import fc from "fast-check";
 import { computeShapeHash, flattenShape, unflattenShape } from "../../src/db/shapeEncoding";
 import { createSquare, SQUARE_100_M } from "../support/shapes";
 
-const createDegreesArbitrary = (limitDeg) => fc.double({ min: -limitDeg, max: limitDeg, noNaN: true }).map((degrees) => degrees + 0);
-const ringArbitrary = fc.array(fc.record({ lat: createDegreesArbitrary(90), lng: createDegreesArbitrary(180) }), { minLength: 3 });
+const createDegreesArbitrary = (limitDeg) =>
+  fc.double({ min: -limitDeg, max: limitDeg, noNaN: true }).map((degrees) => degrees + 0);
+const ringArbitrary = fc.array(fc.record({ lat: createDegreesArbitrary(90), lng: createDegreesArbitrary(180) }), {
+  minLength: 3,
+});
 
 test("any shape survives storage bit for bit", () => {
   fc.assert(

@@ -48,7 +48,9 @@ test("crops a quarter of a 512 px tile to a 256 px PNG", async () => {
 test("releases the context and both bitmaps when the save fails", async () => {
   const { context, images } = mockContext({ width: 100, height: 100 }, new Error("ENOSPC"));
 
-  await expect(imageManipulator.encodeJpeg({ uri: "file:///a.jpg", maxSidePx: 1600, quality: 0.8 })).rejects.toThrow("ENOSPC");
+  await expect(imageManipulator.encodeJpeg({ uri: "file:///a.jpg", maxSidePx: 1600, quality: 0.8 })).rejects.toThrow(
+    "ENOSPC",
+  );
 
   expect([context, ...images].map(({ release }) => release.mock.calls.length)).toEqual([1, 1, 1]);
 });

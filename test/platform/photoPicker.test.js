@@ -9,10 +9,17 @@ jest.mock("expo-image-picker/src/ExponentImagePicker", () => ({
   getPendingResultAsync: jest.fn(),
 }));
 
-const createResult = (...uris) => ({ canceled: false, assets: uris.map((uri) => ({ uri, width: 4032, height: 3024 })) });
+const createResult = (...uris) => ({
+  canceled: false,
+  assets: uris.map((uri) => ({ uri, width: 4032, height: 3024 })),
+});
 
 test("reports a permission that can no longer be asked for", async () => {
-  nativePicker.requestCameraPermissionsAsync.mockResolvedValue({ status: "denied", granted: false, canAskAgain: false });
+  nativePicker.requestCameraPermissionsAsync.mockResolvedValue({
+    status: "denied",
+    granted: false,
+    canAskAgain: false,
+  });
 
   expect(await photoPicker.requestCameraPermission()).toEqual({ isGranted: false, canAskAgain: false });
 });

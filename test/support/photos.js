@@ -14,3 +14,8 @@ export async function addTestPhoto({ platform, services }, measurementId, imageO
   const [photo] = await services.photos.addPickedPhotos(measurementId, await platform.photoPicker.takePhoto());
   return photo;
 }
+
+/** Lists the stored photos, and any copy that the picker or the encoder has left in the cache. */
+export function listPhotoFileUris({ platform: { fileSystem } }) {
+  return fileSystem.listFileUris().filter((uri) => /\/(photos|ImagePicker|ImageManipulator)\//.test(uri));
+}

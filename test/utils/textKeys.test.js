@@ -1,7 +1,8 @@
 import { createSortKey, normalizeSearchText, splitSearchTerms } from "../../src/utils/textKeys";
 
 // SQLite compares the UTF-8 bytes of two keys.
-const compareKeys = (first, second) => Buffer.compare(Buffer.from(createSortKey(first)), Buffer.from(createSortKey(second)));
+const compareKeys = (first, second) =>
+  Buffer.compare(Buffer.from(createSortKey(first)), Buffer.from(createSortKey(second)));
 
 test.each([
   ["Đồng Tháp", "dong thap"],

@@ -35,7 +35,8 @@ export function RoofPitchSheet({ measurement, onClose }) {
   const [isEdited, setIsEdited] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  const parseText = (typedText, notationName) => parseNumberInput(typedText, { min: 0, max: NOTATIONS[notationName].max });
+  const parseText = (typedText, notationName) =>
+    parseNumberInput(typedText, { min: 0, max: NOTATIONS[notationName].max });
 
   function changeText(newText, notationName = notation) {
     const { value, error } = parseText(newText, notationName);

@@ -31,7 +31,11 @@ function RingHeading({ ring, ringIndex }) {
   return (
     <View className="w-full max-w-content self-center px-4 pb-3 pt-4">
       <Section
-        title={ringIndex === 0 ? t("common.points") : t("detail.points.holeTitle", { number: ringIndex, area: formatArea(holeAreaM2) })}
+        title={
+          ringIndex === 0
+            ? t("common.points")
+            : t("detail.points.holeTitle", { number: ringIndex, area: formatArea(holeAreaM2) })
+        }
         action={{ label: t("detail.points.copyAll"), onPress: copyRing }}
       />
     </View>

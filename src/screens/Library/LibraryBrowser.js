@@ -128,11 +128,13 @@ export function LibraryBrowser({ scope, summaryQuery, title, listContainerPage, 
     ),
   };
 
-  const widenAction = isSearching && isContainer && !isSearchWidened && {
-    variant: "tinted",
-    label: t("library.searchEverywhere"),
-    onPress: () => setIsSearchWidened(true),
-  };
+  const widenAction = isSearching &&
+    isContainer &&
+    !isSearchWidened && {
+      variant: "tinted",
+      label: t("library.searchEverywhere"),
+      onPress: () => setIsSearchWidened(true),
+    };
 
   return (
     <Screen {...(selectionControls ?? browsingControls)}>
@@ -150,7 +152,13 @@ export function LibraryBrowser({ scope, summaryQuery, title, listContainerPage, 
             onChangeSearchText={changeSearchText}
           />
         }
-        emptyState={isSearching ? <EmptyState icon="search" tint="grey" message={t("library.noMatches")} action={widenAction} /> : emptyState}
+        emptyState={
+          isSearching ? (
+            <EmptyState icon="search" tint="grey" message={t("library.noMatches")} action={widenAction} />
+          ) : (
+            emptyState
+          )
+        }
         afterItems={widenAction && <Button {...widenAction} />}
       />
     </Screen>

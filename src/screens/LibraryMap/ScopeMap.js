@@ -45,7 +45,10 @@ export function ScopeMap({ scope, summary }) {
     enabled: viewport !== null,
   });
   const plots = useMemo(
-    () => (viewport && query.data ? query.data.map((plot) => reduceShapeToViewport(plot, viewport, MAX_DRAWN_VERTEX_COUNT / query.data.length)) : []),
+    () =>
+      viewport && query.data
+        ? query.data.map((plot) => reduceShapeToViewport(plot, viewport, MAX_DRAWN_VERTEX_COUNT / query.data.length))
+        : [],
     [query.data, viewport],
   );
   const drawing = useMemo(() => mergeDrawings(plots.map((plot) => createPlotDrawing(plot.id, plot))), [plots]);

@@ -17,7 +17,17 @@ async function listNames(options) {
 }
 
 describe("search", () => {
-  const NAMES = ["100% clover", "1000 clover", "lot_7", "lot 7", `O'Brien's "bottom"`, "🌾 Paddy", "นาข้าวเหนียว", "Đồng Tháp", "a\\b"];
+  const NAMES = [
+    "100% clover",
+    "1000 clover",
+    "lot_7",
+    "lot 7",
+    `O'Brien's "bottom"`,
+    "🌾 Paddy",
+    "นาข้าวเหนียว",
+    "Đồng Tháp",
+    "a\\b",
+  ];
 
   test.each([
     ["%", ["100% clover"]],
@@ -76,7 +86,7 @@ test.each(["date", "name", "area"])("pages by %s through equal measurements, eac
   const created = await createPlots(range(75).map(() => ({ name: "Plot" })));
   const ids = [];
 
-  for (let offset = 0; offset !== null; ) {
+  for (let offset = 0; offset !== null;) {
     const page = await library.listMeasurementPage({ scope: { folderId: DEFAULT_FOLDER_ID }, sortOrder, offset });
     ids.push(...page.items.map(({ id }) => id));
     offset = page.nextOffset;
@@ -104,7 +114,9 @@ test("an empty scope has no bounds", async () => {
 });
 
 test("lists the measurements in bounds, nearest first, up to the limit", async () => {
-  await createPlots([900, 0, 5000, 300].map((eastM) => ({ name: `${eastM}`, points: createSquare(50, offsetPoint(eastM, 0)) })));
+  await createPlots(
+    [900, 0, 5000, 300].map((eastM) => ({ name: `${eastM}`, points: createSquare(50, offsetPoint(eastM, 0)) })),
+  );
   const bounds = computeBounds(createSquare(2000));
 
   expect(getNames(await library.listMeasurementsInBounds(bounds, 10))).toEqual(["0", "300", "900"]);

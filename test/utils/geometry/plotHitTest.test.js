@@ -6,9 +6,24 @@ import { createRing, createSquare, DEFAULT_ORIGIN, offsetPoint } from "../../sup
 const VIEWPORT = { center: DEFAULT_ORIGIN, zoom: 17, width: 390, height: 844, padding: NO_PADDING };
 
 const PLOTS = [
-  { id: "farm", kind: "area", areaM2: 630_000, points: createSquare(800), holes: [createSquare(100, offsetPoint(0, 250))] },
+  {
+    id: "farm",
+    kind: "area",
+    areaM2: 630_000,
+    points: createSquare(800),
+    holes: [createSquare(100, offsetPoint(0, 250))],
+  },
   { id: "yard", kind: "area", areaM2: 10_000, points: createSquare(100), holes: [] },
-  { id: "fence", kind: "line", areaM2: 0, points: createRing([[-300, -200], [300, -200]]), holes: [] },
+  {
+    id: "fence",
+    kind: "line",
+    areaM2: 0,
+    points: createRing([
+      [-300, -200],
+      [300, -200],
+    ]),
+    holes: [],
+  },
 ];
 
 test.each([

@@ -12,11 +12,21 @@ test.each([
 });
 
 test("draws a hole as a second subpath", () => {
-  expect(createThumbnailPath({ points: SQUARE_100_M, holes: [createSquare(20)] })).toBe(`${SQUARE_PATH}M40 60L60 60L60 40L40 40Z`);
+  expect(createThumbnailPath({ points: SQUARE_100_M, holes: [createSquare(20)] })).toBe(
+    `${SQUARE_PATH}M40 60L60 60L60 40L40 40Z`,
+  );
 });
 
 test("leaves a line open and centers it", () => {
-  expect(createThumbnailPath({ kind: "line", points: createRing([[-50, 0], [50, 0]]) })).toBe("M0 50L100 50");
+  expect(
+    createThumbnailPath({
+      kind: "line",
+      points: createRing([
+        [-50, 0],
+        [50, 0],
+      ]),
+    }),
+  ).toBe("M0 50L100 50");
 });
 
 test("draws coincident points at the center", () => {
@@ -24,7 +34,9 @@ test("draws coincident points at the center", () => {
 });
 
 test("stays short for 20,000 vertices", () => {
-  const points = range(20_000).map((index) => offsetPoint(500 * Math.cos(index * 1e-4 * Math.PI), 500 * Math.sin(index * 1e-4 * Math.PI)));
+  const points = range(20_000).map((index) =>
+    offsetPoint(500 * Math.cos(index * 1e-4 * Math.PI), 500 * Math.sin(index * 1e-4 * Math.PI)),
+  );
 
   expect(createThumbnailPath({ points }).length).toBeLessThan(400);
 });

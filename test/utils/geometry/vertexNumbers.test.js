@@ -8,9 +8,22 @@ const VIEWPORT = { center: DEFAULT_ORIGIN, zoom: 17, width: 390, height: 320, pa
 const listNumbers = (offsetsM) => layOutVertexNumbers(createRing(offsetsM), VIEWPORT).map(({ number }) => number);
 
 test("skips a number that would cover an earlier one", () => {
-  expect(listNumbers([[0, 0], [5, 0], [100, 0], [100, 100]])).toEqual([1, 3, 4]);
+  expect(
+    listNumbers([
+      [0, 0],
+      [5, 0],
+      [100, 0],
+      [100, 100],
+    ]),
+  ).toEqual([1, 3, 4]);
 });
 
 test("skips a vertex outside the view", () => {
-  expect(listNumbers([[0, 0], [5000, 0], [0, 100]])).toEqual([1, 3]);
+  expect(
+    listNumbers([
+      [0, 0],
+      [5000, 0],
+      [0, 100],
+    ]),
+  ).toEqual([1, 3]);
 });
