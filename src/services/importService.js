@@ -2,7 +2,7 @@ import { noop, sumBy } from "es-toolkit";
 import { assertImportSize } from "../utils/formats/import/limits";
 import { measurePolygonInSteps } from "../utils/geometry/geodesic";
 import { isPointInRing } from "../utils/geometry/ring";
-import { hasSelfIntersection } from "../utils/geometry/selfIntersection";
+import { findCrossingInSteps } from "../utils/geometry/selfIntersection";
 import { mapInSeries } from "../utils/mapInSeries";
 import { scaleProgress } from "../utils/scaleProgress";
 import { createCheckpoint } from "../utils/scheduling";
@@ -10,6 +10,8 @@ import { deleteTemporaryFile, pickTemporaryFile } from "./temporaryFiles";
 
 const PARSING_SHARE = 0.6;
 const FILE_EXTENSION_PATTERN = /\.(?:kml|kmz|gpx|geojson|json|xml|zip|txt)$/i;
+// Decoding leaves this character where a file is not in the encoding that it declares.
+const REPLACEMENT_CHARACTER = "\uFFFD";
 // Each check walks the whole outline. A file that lists separate plots as holes shows it in its first holes.
 const MAX_CHECKED_HOLE_COUNT = 10;
 
@@ -26,9 +28,10 @@ async function detectOutsideHole({ points, holes }, passCheckpoint) {
 
 async function inspectPlot(plot, passCheckpoint) {
   const figures = await measurePolygonInSteps(plot, passCheckpoint);
-  const hasCrossingEdges = hasSelfIntersection(plot);
+  const hasCrossingEdges = (await findCrossingInSteps([plot.points, ...plot.holes], passCheckpoint)) !== null;
   const hasOutsideHole = !hasCrossingEdges && (await detectOutsideHole(plot, passCheckpoint));
-  return { ...plot, figures, hasCrossingEdges, hasOutsideHole };
+  const hasUnreadableText = (plot.name + plot.note).includes(REPLACEMENT_CHARACTER);
+  return { ...plot, figures, hasCrossingEdges, hasOutsideHole, hasUnreadableText };
 }
 
 export function createImportService({ platform, library }) {
@@ -50,7 +53,7 @@ export function createImportService({ platform, library }) {
 
     /**
      * Reads and deletes the picked copy, and stores nothing. Resolves with `{ plots, skipped, areaM2 }`, where a plot is
-     * a measurement of `parseImportFile` with `figures`, `hasCrossingEdges` and `hasOutsideHole`.
+     * a measurement of `parseImportFile` with `figures`, `hasCrossingEdges`, `hasOutsideHole` and `hasUnreadableText`.
      */
     async previewFile(file, { signal, onProgress = noop } = {}) {
       // Required here, so that start-up loads no XML parser, zip reader or encoding table.

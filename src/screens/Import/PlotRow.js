@@ -5,10 +5,11 @@ import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
 import { ShapeThumbnail } from "../../components/library/ShapeThumbnail";
 import { useLocalizer } from "../../state/AppContext";
+import { PLOT_WARNINGS } from "./plotWarnings";
 
 export const PlotRow = memo(function PlotRow({ plot }) {
   const { t, formatArea } = useLocalizer();
-  const { name, points, holes, figures, hasCrossingEdges, hasOutsideHole, isTextShortened } = plot;
+  const { name, points, holes, figures } = plot;
   const details = [
     formatArea(figures.areaM2),
     t("common.pointCount", { count: points.length }),
@@ -24,9 +25,9 @@ export const PlotRow = memo(function PlotRow({ plot }) {
         <AppText variant="caption" isTabular>
           {details.filter(Boolean).join(" · ")}
         </AppText>
-        {hasCrossingEdges && <Badge tone="warning" icon="warning" label={t("import.badges.crossingEdges")} />}
-        {hasOutsideHole && <Badge tone="warning" icon="warning" label={t("import.badges.outsideHole")} />}
-        {isTextShortened && <Badge icon="cut" label={t("import.badges.textShortened")} />}
+        {PLOT_WARNINGS.filter(({ flag }) => plot[flag]).map(({ key, tone, icon }) => (
+          <Badge key={key} tone={tone} icon={icon} label={t(`import.badges.${key}`)} />
+        ))}
       </View>
     </Card>
   );

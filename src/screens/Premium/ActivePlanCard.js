@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { Notice } from "../../components/Notice";
 import { OptionRow } from "../../components/OptionRow";
 import { useOverlays } from "../../components/overlays/useOverlays";
@@ -15,7 +16,7 @@ export function ActivePlanCard({ entitlement }) {
     lastVerifiedAt && t("premium.status.lastChecked", { date: formatDateTime(lastVerifiedAt) }),
   ];
   return (
-    <>
+    <View className="gap-3">
       <RowGroup>
         <OptionRow
           icon="checkmark-circle"
@@ -34,6 +35,6 @@ export function ActivePlanCard({ entitlement }) {
         <Notice tone="warning" message={t("premium.status.subscriptionRemains")} />
       )}
       {hasCheckFailed && <Notice icon="cloud-offline" message={t("premium.status.cached")} />}
-    </>
+    </View>
   );
 }

@@ -63,6 +63,7 @@ export function PlanOffer({ currentPlan, isPurchasing, isDisabled, onPurchase, c
       {children}
       <Button
         label={t(`premium.plans.${product.plan}.buy`, { price })}
+        variant={currentPlan === "none" ? "primary" : "tinted"}
         isBusy={isPurchasing}
         isDisabled={isDisabled}
         onPress={() => onPurchase(product.id)}

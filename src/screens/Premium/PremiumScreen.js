@@ -75,9 +75,9 @@ export function PremiumScreen({ navigation }) {
         </View>
         <View className="grow rounded-t-panel bg-background" style={{ paddingBottom: insets.bottom }}>
           <View className="w-full max-w-content grow gap-5 self-center px-5 pt-5">
+            {premium && <ActivePlanCard entitlement={entitlement} />}
             <BenefitList />
             <View className="gap-3">
-              {premium && <ActivePlanCard entitlement={entitlement} />}
               {canUpgrade ? (
                 <PlanOffer
                   currentPlan={plan}

@@ -27,13 +27,21 @@ function readDegrees(element, attributeName) {
   return parseDegrees(element.getAttribute(attributeName)?.replace(",", "."));
 }
 
-function readPath(node) {
-  const points = node.children.filter(({ name }) => name === "trkpt" || name === "rtept").map(({ value }) => value);
+function readPath({ children }) {
+  const points = [];
+  const header = { children: [] };
+  for (const node of children) {
+    if (GPX_RULES[node.name] === POINT) {
+      points.push(node.value);
+    } else {
+      header.children.push(node);
+    }
+  }
   return {
-    name: findValue(node, "name"),
-    description: findValue(node, "desc") || findValue(node, "cmt"),
+    name: findValue(header, "name"),
+    description: findValue(header, "desc") || findValue(header, "cmt"),
     // The app's own export marks a measured line with this type, and closing it would invent an area.
-    geometries: [findValue(node, "type") === "line" ? createLine(points) : createPolygon([points])],
+    geometries: [findValue(header, "type") === "line" ? createLine(points) : createPolygon([points])],
   };
 }
 

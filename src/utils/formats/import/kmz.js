@@ -1,7 +1,9 @@
-import { attempt, minBy } from "es-toolkit";
-import JSZip from "jszip";
+import { attempt, sortBy, sumBy } from "es-toolkit";
 import { AppError } from "../../AppError";
+import { extractZipEntry } from "../../zip/extractZipEntry";
+import { readZipDirectory } from "../../zip/zipDirectory";
 import { createSkippedFeature } from "./features";
+import { assertImportSize } from "./limits";
 
 const MAX_ARCHIVE_DEPTH = 3;
 const REMOTE_HREF_PATTERN = /^(?:(?:https?|ftp):)?\/\//i;
@@ -28,8 +30,10 @@ function listLinkTargets(documentPath, href) {
   return [...paths.map((path) => `${documentPath}/../${path}`), ...paths].map(normalizePath);
 }
 
-function createArchiveError(error) {
-  return new AppError("invalid_format", `bytes are not a readable zip archive: ${error.message}`, { cause: error });
+function throwArchiveError(cause) {
+  throw cause instanceof AppError
+    ? cause
+    : new AppError("invalid_format", `cannot read the zip: ${cause.message}`, { cause });
 }
 
 /** Returns the feature that reports a link which leads to no entry. */
@@ -37,51 +41,34 @@ export function createSkippedLink(href, name) {
   return createSkippedFeature(name || href, REMOTE_HREF_PATTERN.test(href) ? "remote_link" : "missing_link");
 }
 
-/** Counts the bytes as they are inflated, because the size that an archive declares may be false. */
-function inflateEntry(entry, { budget, passCheckpoint }) {
-  return new Promise((resolve, reject) => {
-    const chunks = [];
-    const stream = entry.internalStream("uint8array");
-    stream.on("data", (chunk) => {
-      stream.pause();
-      budget.remainingBytes -= chunk.length;
-      if (budget.remainingBytes < 0) {
-        reject(new AppError("file_too_large", `entry "${entry.name}" inflates past MAX_IMPORT_BYTE_COUNT`));
-        return;
-      }
-      chunks.push(chunk);
-      passCheckpoint().then(() => stream.resume(), reject);
-    });
-    stream.on("error", (error) => reject(createArchiveError(error)));
-    stream.on("end", () => resolve(concatenateBytes(chunks)));
-    stream.resume();
-  });
-}
-
-function concatenateBytes(chunks) {
-  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
+/** Checks the sizes that the archive declares. An entry that outgrows its own is refused while it inflates. */
+async function listEntries(reader, unpackedTotal) {
+  const entries = await readZipDirectory(reader).catch(throwArchiveError);
+  if (entries.some(({ offset, length }) => offset + length > reader.size)) {
+    throw new AppError("invalid_format", `an entry ends past the archive's ${reader.size} bytes`);
   }
-  return bytes;
+  unpackedTotal.byteCount += sumBy(entries, ({ size }) => size);
+  assertImportSize(unpackedTotal.byteCount);
+  const pathEntries = entries
+    .filter(({ name }) => !name.endsWith("/"))
+    .map((entry) => [normalizePath(entry.name), entry]);
+  return new Map(pathEntries.filter(([path]) => !RESOURCE_FORK_PATTERN.test(path)));
 }
 
-async function listEntries(bytes) {
-  const archive = await JSZip.loadAsync(bytes).catch((error) => Promise.reject(createArchiveError(error)));
-  const entries = archive.filter((_name, entry) => !entry.dir).map((entry) => [normalizePath(entry.name), entry]);
-  return new Map(entries.filter(([path]) => !RESOURCE_FORK_PATTERN.test(path)));
+/** Returns the KML entry nearest to the root: doc.kml if it is one of those, and otherwise the first. */
+function findMainPath(kmlPaths) {
+  return sortBy(kmlPaths, [(path) => path.split("/").length, (path) => !`/${path}`.endsWith("/doc.kml")])[0];
 }
 
 /**
  * Resolves with the features of the archive's main document and of the entries that it links to, each read once.
- * `readDocument(bytes, task)` reads one entry. `task.budget.remainingBytes` limits what all of them inflate to.
+ * `readDocument(bytes, task)` reads one entry. `task.unpackedTotal` adds up the sizes of nested archives.
  */
 export async function readKmzFeatures(bytes, task, readDocument) {
-  const entries = await listEntries(bytes);
+  const reader = { size: bytes.length, readBytes: async (offset, length) => bytes.subarray(offset, offset + length) };
+  const entries = await listEntries(reader, task.unpackedTotal);
   const kmlPaths = [...entries.keys()].filter((path) => path.endsWith(".kml"));
-  const mainPath = minBy(kmlPaths, (path) => path.split("/").length - (/(?:^|\/)doc\.kml$/.test(path) ? 0.5 : 0));
+  const mainPath = findMainPath(kmlPaths);
   if (mainPath === undefined || task.archiveDepth >= MAX_ARCHIVE_DEPTH) {
     throw new AppError("invalid_format", `archive at archiveDepth ${task.archiveDepth} has no readable .kml entry`);
   }
@@ -97,7 +84,9 @@ export async function readKmzFeatures(bytes, task, readDocument) {
       }
       return visitedPaths.has(targetPath) ? [] : readEntry(targetPath, onLinkProgress);
     }
-    const entryBytes = await inflateEntry(entries.get(path), task);
+    const entryBytes = await extractZipEntry(reader, entries.get(path), { passCheckpoint: task.passCheckpoint }).catch(
+      throwArchiveError,
+    );
     return readDocument(entryBytes, { ...task, onProgress, readLink, archiveDepth: task.archiveDepth + 1 });
   }
 

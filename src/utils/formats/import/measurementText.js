@@ -25,7 +25,12 @@ export function shortenText(text, maxLength) {
 export function createMeasurementText({ name, description, number }) {
   const suffix = name && number ? ` (${number})` : "";
   const shortName = shortenText(name, MAX_MEASUREMENT_NAME_LENGTH - suffix.length);
-  const fullNote = shortName === name ? description : `${name}\n\n${description}`.trimEnd();
+  const noteParts = shortName === name ? [description] : [name, description];
+  // Cut before joining, because each part of a multi-part feature would otherwise copy megabytes of text.
+  const fullNote = noteParts
+    .filter(Boolean)
+    .map((text) => text.slice(0, MAX_NOTE_LENGTH + 1))
+    .join("\n\n");
   const note = shortenText(fullNote, MAX_NOTE_LENGTH);
   return { name: shortName + suffix, note, isTextShortened: shortName !== name || note !== fullNote };
 }

@@ -7,7 +7,7 @@ import { readGeoJsonFeatures } from "./geoJson";
 import { GPX_RULES, readGpxFeatures } from "./gpx";
 import { KML_RULES, readKmlFeatures } from "./kml";
 import { createSkippedLink, readKmzFeatures } from "./kmz";
-import { assertImportSize, MAX_IMPORT_BYTE_COUNT } from "./limits";
+import { assertImportSize } from "./limits";
 import { cleanText, createMeasurementText } from "./measurementText";
 import { collectPolygons } from "./polygons";
 import { listNodes, readXmlTree } from "./readXmlTree";
@@ -82,7 +82,7 @@ export async function parseImportFile(bytes, { onProgress = noop, signal, defaul
     passCheckpoint,
     onProgress: scaleProgress(onProgress, 0, READING_SHARE),
     readLink: async (href, name) => [createSkippedLink(href, name)],
-    budget: { remainingBytes: MAX_IMPORT_BYTE_COUNT },
+    unpackedTotal: { byteCount: 0 },
     archiveDepth: 0,
   });
   const { plots, skipped } = await collectPolygons(features, {

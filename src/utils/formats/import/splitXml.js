@@ -2,6 +2,8 @@ import { AppError } from "../../AppError";
 
 const BATCH_LENGTH = 32 * 1024;
 const MAX_DEPTH = 256;
+// An element that is read with its content cannot be cut into batches.
+const MAX_CONTENT_MARKUP_COUNT = 20_000;
 
 // Matches at every "<": the start of a comment, CDATA section or declaration, a whole tag, or the character alone.
 const MARKUP_PATTERN =
@@ -53,6 +55,7 @@ export function* splitXml(text, rules) {
   const openRules = [];
   let isInsideLeaf = false;
   let leafStartOffset = 0;
+  let contentMarkupCount = 0;
   let xml = "";
   let reopenedDepth = 0;
   let batchStartOffset = 0;
@@ -70,6 +73,7 @@ export function* splitXml(text, rules) {
       xml += `<${localName}${tag.slice(tagName.length + 1, tag.endsWith("/>") ? -2 : -1)}/>`;
     } else if (rule.kind === "content") {
       leafStartOffset = offset;
+      contentMarkupCount = 0;
     }
   }
 
@@ -100,6 +104,13 @@ export function* splitXml(text, rules) {
     const tag = match[0];
     const tagName = match[3];
     const isEndTag = match[2] === "/";
+    if (
+      isInsideLeaf &&
+      openRules[openRules.length - 1].kind === "content" &&
+      ++contentMarkupCount > MAX_CONTENT_MARKUP_COUNT
+    ) {
+      throw createSyntaxError(`more than ${MAX_CONTENT_MARKUP_COUNT} tags in one text`, match.index);
+    }
     if (match[1]) {
       pattern.lastIndex = findSectionEnd(text, match[1], pattern.lastIndex);
     } else if (!tagName && !isInsideLeaf) {

@@ -87,3 +87,17 @@ test("a GeoJSON feature with arbitrary members gives a coded error or a valid re
     PARAMETERS,
   );
 });
+
+test("a KMZ with a changed byte is refused or gives the original plots", async () => {
+  const original = readFileSync(path.join(FIXTURE_DIRECTORY, "root-not-doc.kmz"));
+  const { measurements } = await parseImportFile(original);
+
+  for (let index = 0; index < original.length; index++) {
+    const bytes = Uint8Array.from(original);
+    bytes[index] ^= 1 << (index % 8);
+    const result = await parseImportFile(bytes).catch((error) => ({ measurements, code: error.code }));
+
+    expect(result.measurements).toEqual(measurements);
+    expect(ERROR_CODES).toContain("code" in result ? result.code : ERROR_CODES[0]);
+  }
+});

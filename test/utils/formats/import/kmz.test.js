@@ -56,6 +56,14 @@ test("refuses entries that together inflate to more than 20 MB", async () => {
   await expect(parseKmz(entries)).rejects.toMatchObject({ code: "file_too_large" });
 });
 
+test("refuses an entry that inflates past the size that it declares", async () => {
+  const bytes = Buffer.from(await createZip({ "doc.kml": formatKml(formatPlot("A")) + " ".repeat(1e6) }));
+  const directoryOffset = bytes.lastIndexOf("PK\x01\x02");
+  bytes.writeUInt32LE(1000, directoryOffset + 24);
+
+  await expect(parseImportFile(bytes)).rejects.toMatchObject({ code: "invalid_format" });
+});
+
 test.each([
   ["no KML entry", { "plots.shp": "binary" }],
   ["a damaged linked entry", { "doc.kml": formatKml(formatPlot("A") + formatLink("a.kml")), "a.kml": "<kml>" }],

@@ -53,6 +53,7 @@ describe("XML", () => {
     ["a missing end tag", formatKml(PLACEMARK).replace("</kml>", "")],
     ["a mismatched end tag in an unused element", formatKml(`<Style><a></b></Style>${PLACEMARK}`)],
     ["an unterminated comment", formatKml(`${PLACEMARK}<!-- `)],
+    ["a name of 100,000 elements", formatKml(formatPlacemark("<b/>".repeat(100_000), POLYGON))],
     ["100,000 nested elements", formatKml("<Folder>".repeat(100_000))],
     [
       "a track point without its closing quote",

@@ -1,0 +1,15 @@
+import "../support/decodeTextAsOnPhone";
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import { decodeText } from "../../src/utils/formats/decodeText";
+
+test.each([
+  ["spaces-after-commas.kml", "Ruộng lúa số 1"],
+  ["utf16-little-endian.kml", "东边水田"],
+  ["shift-jis.kml", "北の田んぼ"],
+  ["iso-8859-1.kml", "Pré de l"],
+])("decodes %s where TextDecoder knows only UTF-8", (fileName, text) => {
+  const bytes = Uint8Array.from(readFileSync(path.join(__dirname, "../fixtures/import/reported", fileName)));
+
+  expect(decodeText(bytes)).toContain(text);
+});
