@@ -1,5 +1,11 @@
 import * as v from "valibot";
-import { ANGLE_RANGE_DEG, CELL_SIZE_RANGE_M, MAX_CELL_COUNT, SHARE_COUNT_RANGE } from "../geometry/split/splitLimits";
+import {
+  BEARING_RANGE_DEG,
+  CELL_SIZE_RANGE_M,
+  MAX_CELL_COUNT,
+  ROTATION_RANGE_DEG,
+  SHARE_COUNT_RANGE,
+} from "../geometry/split/splitLimits";
 import { idSchema, pointsSchema, timestampSchema } from "./librarySchemas";
 
 function createRangeSchema({ min, max }) {
@@ -40,7 +46,7 @@ export const splitRecordSchema = v.variant("kind", [
     kind: v.literal("grid"),
     parameters: v.object({
       cellSizeM: createRangeSchema(CELL_SIZE_RANGE_M),
-      rotationDeg: createRangeSchema(ANGLE_RANGE_DEG),
+      rotationDeg: createRangeSchema(ROTATION_RANGE_DEG),
     }),
   }),
   v.object({
@@ -53,7 +59,8 @@ export const splitRecordSchema = v.variant("kind", [
         v.minLength(SHARE_COUNT_RANGE.min),
         v.maxLength(SHARE_COUNT_RANGE.max),
       ),
-      bearingDeg: createRangeSchema(ANGLE_RANGE_DEG),
+      cutOffAreaM2: v.optional(magnitudeSchema),
+      bearingDeg: createRangeSchema(BEARING_RANGE_DEG),
     }),
   }),
 ]);

@@ -2,7 +2,7 @@ import { maxBy, round } from "es-toolkit";
 import simplify from "simplify-js";
 import { computeDistance, listEdges } from "./planarRing";
 import { getPlanarShape } from "./planarShape";
-import { ANGLE_RANGE_DEG } from "./splitLimits";
+import { ROTATION_RANGE_DEG } from "./splitLimits";
 
 // A walked or imported side has many vertices. Those within this fraction of the perimeter from a line form one side.
 const SIDE_TOLERANCE_FRACTION = 0.002;
@@ -25,10 +25,15 @@ function computeLongestSideBearing(shape) {
 /** Of the four rotations that align a grid with the longest side, returns the allowed one that is nearest to north. */
 export function computeAlignedRotation(shape) {
   const rotationDeg = round(computeLongestSideBearing(shape) % 90, ANGLE_FRACTION_DIGITS);
-  return rotationDeg > 45 && rotationDeg + 270 <= ANGLE_RANGE_DEG.max ? rotationDeg + 270 : rotationDeg;
+  return rotationDeg > 45 && rotationDeg + 270 <= ROTATION_RANGE_DEG.max ? rotationDeg + 270 : rotationDeg;
 }
 
 /** Returns the bearing in [0, 180) of cuts that are `offsetDeg` from the longest side: 0 along it, 90 across it. */
 export function computeAlignedBearing(shape, offsetDeg) {
   return round((computeLongestSideBearing(shape) + offsetDeg) % 180, ANGLE_FRACTION_DIGITS) % 180;
+}
+
+/** Returns the opposite bearing, which puts the first share on the other side. */
+export function reverseBearing(bearingDeg) {
+  return (bearingDeg + 180) % 360;
 }

@@ -1,5 +1,7 @@
 import { applyOpacity, COLORS, MAP_OUTLINE } from "../../theme";
+import { createDisplayRings } from "../displayRings";
 import { DRAWING_Z_INDEX, EMPTY_DRAWING } from "../mapDrawing";
+import { reduceShapeToViewport } from "../reduceShape";
 
 // Vertices within about a centimetre are one node.
 const NODES_PER_DEGREE = 1e7;
@@ -8,6 +10,11 @@ const NODES_PER_DEGREE = 1e7;
 const CASING_Z_INDEX = DRAWING_Z_INDEX.plot - 2;
 
 const LINE_WIDTHS = { grid: 1.5, shares: 2.5 };
+
+// The paths of a full grid stay below this. Those of a large imported outline are thinned to it.
+const MAX_DRAWN_VERTEX_COUNT = 20_000;
+
+const pathCache = new WeakMap();
 
 function buildEdgeGraph(rings) {
   const nodes = new Map();
@@ -49,20 +56,30 @@ function traceComponent(startNode) {
 }
 
 /** Returns one path for each connected group of cell edges. Each polyline is a native view, so 2,000 cells share one. */
-export function traceCellEdges(cells) {
+function traceCellEdges(cells) {
   const rings = cells.flatMap(({ polygons }) => polygons.flatMap(({ points, holes }) => [points, ...holes]));
   return buildEdgeGraph(rings).flatMap((node) => (node.neighbors.size > 0 ? [traceComponent(node)] : []));
 }
 
-/** Returns the lines between the cells of `split`, which may be null. Merge it with the plot's drawing. */
-export function createSplitDrawing(split) {
+/**
+ * Returns the lines between the cells of `split`, which may be null. Merge it with the plot's drawing. With `viewport`,
+ * detail that it cannot show is left out of very long lines.
+ */
+export function createSplitDrawing(split, viewport) {
   if (!split) {
     return EMPTY_DRAWING;
   }
+  if (!pathCache.has(split)) {
+    pathCache.set(split, traceCellEdges(split.cells));
+  }
+  const paths = pathCache.get(split);
+  const drawnPaths = viewport
+    ? createDisplayRings(paths, viewport, MAX_DRAWN_VERTEX_COUNT).map(({ points }) => points)
+    : paths;
   const strokeWidth = LINE_WIDTHS[split.kind];
   const casing = { strokeColor: MAP_OUTLINE.casingColor, strokeWidth: strokeWidth + 1, zIndex: CASING_Z_INDEX };
   const line = { strokeColor: COLORS.white, strokeWidth, zIndex: CASING_Z_INDEX + 1 };
-  const polylines = traceCellEdges(split.cells).flatMap((points, index) => [
+  const polylines = drawnPaths.flatMap((points, index) => [
     { key: `split-casing-${index}`, points, ...casing },
     { key: `split-line-${index}`, points, ...line },
   ]);
@@ -70,13 +87,12 @@ export function createSplitDrawing(split) {
 }
 
 /** Returns the highlight of a selected cell or share. */
-export function createSelectedCellDrawing({ index: cellIndex, polygons }) {
+export function createSelectedCellDrawing({ index: cellIndex, polygons }, viewport) {
   return {
     ...EMPTY_DRAWING,
-    polygons: polygons.map(({ points, holes }, index) => ({
+    polygons: polygons.map((polygon, index) => ({
+      ...reduceShapeToViewport(polygon, viewport),
       key: `split-selection-${cellIndex}-${index}`,
-      points,
-      holes,
       strokeColor: COLORS.white,
       strokeWidth: 2.5,
       fillColor: applyOpacity(COLORS.accent, 0.6),

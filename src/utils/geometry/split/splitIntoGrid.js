@@ -2,7 +2,7 @@ import { AppError } from "../../AppError";
 import { createFrame } from "./frame";
 import { cutAlongLattice } from "./lattice";
 import { listEdges, sumSignedAreas } from "./planarRing";
-import { ANGLE_RANGE_DEG, assertInRange, CELL_SIZE_RANGE_M, MAX_CELL_COUNT, MIN_CELL_AREA_M2 } from "./splitLimits";
+import { ROTATION_RANGE_DEG, assertInRange, CELL_SIZE_RANGE_M, MAX_CELL_COUNT, MIN_CELL_AREA_M2 } from "./splitLimits";
 
 const MAX_OVERHANG_FRACTION = 0.005;
 const MAX_OVERHANG_M = 0.5;
@@ -89,13 +89,16 @@ function compareReadingOrder(first, second) {
  */
 export function splitIntoGrid(shape, { cellSizeM, rotationDeg = 0 }) {
   assertInRange("cellSizeM", cellSizeM, CELL_SIZE_RANGE_M);
-  assertInRange("rotationDeg", rotationDeg, ANGLE_RANGE_DEG);
+  assertInRange("rotationDeg", rotationDeg, ROTATION_RANGE_DEG);
   const frame = createFrame(shape, rotationDeg);
   const cells = cutCells(frame, cellSizeM);
   if (!cells) {
     throw new AppError("too_many_cells", `cellSizeM ${cellSizeM} gives more than ${MAX_CELL_COUNT} cells`, {
       details: { maxCellCount: MAX_CELL_COUNT, suggestedCellSizeM: findFittingCellSize(frame, cellSizeM) },
     });
+  }
+  if (cells.length === 0) {
+    throw new AppError("no_cells", `cellSizeM ${cellSizeM} gives no cell of at least ${MIN_CELL_AREA_M2} m²`);
   }
   return cells.sort(compareReadingOrder).map(({ rings, areaM2 }, index) => {
     const { points, holes } = frame.unprojectPart(rings);

@@ -3,7 +3,7 @@ import { AppError } from "../../AppError";
 import { createFrame } from "./frame";
 import { cutAlongLattice } from "./lattice";
 import { listEdges, sumSignedAreas } from "./planarRing";
-import { ANGLE_RANGE_DEG, assertInRange, MIN_CELL_AREA_M2, SHARE_COUNT_RANGE } from "./splitLimits";
+import { assertInRange, BEARING_RANGE_DEG, MIN_CELL_AREA_M2, SHARE_COUNT_RANGE } from "./splitLimits";
 
 const FRACTION_SUM_TOLERANCE = 1e-6;
 const CUT_POSITION_TOLERANCE_M = 1e-9;
@@ -88,7 +88,7 @@ function listCommonSpans(leftParts, rightParts, x) {
  * `shareIndex` and `shareIndex + 1`. A hole or a concave outline can give several stretches between two shares.
  */
 export function computeSharesAndCuts(shape, { fractions, bearingDeg = 0 }) {
-  assertInRange("bearingDeg", bearingDeg, ANGLE_RANGE_DEG);
+  assertInRange("bearingDeg", bearingDeg, BEARING_RANGE_DEG);
   const frame = createFrame(shape, bearingDeg);
   validateFractions(fractions, frame.areaM2);
 

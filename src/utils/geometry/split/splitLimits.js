@@ -1,7 +1,8 @@
 import { AppError } from "../../AppError";
 
 export const CELL_SIZE_RANGE_M = { min: 1, max: 10_000 };
-export const ANGLE_RANGE_DEG = { min: 0, max: 359 };
+export const ROTATION_RANGE_DEG = { min: 0, max: 359 };
+export const BEARING_RANGE_DEG = { min: 0, max: 360 };
 export const SHARE_COUNT_RANGE = { min: 2, max: 50 };
 export const MAX_CELL_COUNT = 2000;
 

@@ -1,0 +1,96 @@
+import { useState } from "react";
+import { Keyboard, ScrollView, View } from "react-native";
+import { Button } from "../../components/Button";
+import { IconButton } from "../../components/IconButton";
+import { SegmentedControl } from "../../components/SegmentedControl";
+import { CELL_ROW_HEIGHT } from "../../components/split/CellRow";
+import { useLocalizer } from "../../state/AppContext";
+import { GridFields } from "./GridFields";
+import { SharesFields } from "./SharesFields";
+import { SplitErrorNotice } from "./SplitErrorNotice";
+import { SplitList } from "./SplitList";
+
+const KIND_ICONS = { grid: "grid-outline", shares: "pie-chart-outline" };
+const MIN_LIST_HEIGHT = 3.4 * CELL_ROW_HEIGHT;
+const INITIAL_FIELDS_HEIGHT = 166;
+
+/** The fields above a short list, or the list alone in the height of both, so that the map above does not move. */
+export function SplitPanel({
+  measurement,
+  shape,
+  formState,
+  preview,
+  saving,
+  selectedIndex,
+  isCompact,
+  isListExpanded,
+  onListExpandedChange,
+  onSelect,
+}) {
+  const { t } = useLocalizer();
+  const [fieldsHeight, setFieldsHeight] = useState(INITIAL_FIELDS_HEIGHT);
+  const { form, updateForm } = formState;
+  const { split, error, isPending } = preview;
+  const Fields = form.kind === "grid" ? GridFields : SharesFields;
+  const collapsedListHeight = isCompact ? 0 : MIN_LIST_HEIGHT;
+
+  function toggleList() {
+    Keyboard.dismiss();
+    onListExpandedChange(!isListExpanded);
+  }
+
+  return (
+    <>
+      <View className="shrink">
+        {!isListExpanded && (
+          <ScrollView
+            className="shrink grow-0"
+            contentContainerClassName="gap-2.5"
+            keyboardShouldPersistTaps="handled"
+            bounces={false}
+            onContentSizeChange={(_width, height) => setFieldsHeight(height)}
+          >
+            <SegmentedControl
+              label={t("split.kindLabel")}
+              options={Object.entries(KIND_ICONS).map(([value, icon]) => ({
+                value,
+                icon,
+                label: t(`split.kinds.${value}`),
+              }))}
+              value={form.kind}
+              onChange={(kind) => updateForm({ kind })}
+            />
+            <Fields shape={shape} areaM2={measurement.areaM2} split={split} {...formState} />
+            {isCompact && error && <SplitErrorNotice error={error} updateForm={updateForm} />}
+          </ScrollView>
+        )}
+        {(isListExpanded || !isCompact) && (
+          <View className="shrink" style={{ height: collapsedListHeight + (isListExpanded ? fieldsHeight : 0) }}>
+            {error ? (
+              <SplitErrorNotice error={error} updateForm={updateForm} />
+            ) : (
+              <SplitList measurement={measurement} {...preview} selectedIndex={selectedIndex} onSelect={onSelect} />
+            )}
+          </View>
+        )}
+      </View>
+      <View className="flex-row gap-2">
+        <IconButton
+          variant="square"
+          icon={isListExpanded ? "options-outline" : "list"}
+          label={isListExpanded ? t("split.showSettings") : t("split.showList")}
+          isDisabled={!split}
+          onPress={toggleList}
+        />
+        <Button
+          className="flex-1"
+          icon="checkmark"
+          label={t(`split.save.${form.kind}`)}
+          isDisabled={!split}
+          isBusy={saving.isSaving || (isPending && split !== null)}
+          onPress={() => saving.saveSplit(split)}
+        />
+      </View>
+    </>
+  );
+}
