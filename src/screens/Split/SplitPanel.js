@@ -30,9 +30,16 @@ export function SplitPanel({
   const { t } = useLocalizer();
   const [fieldsHeight, setFieldsHeight] = useState(INITIAL_FIELDS_HEIGHT);
   const { form, updateForm } = formState;
-  const { split, error, isPending } = preview;
+  const { split, error, isPending, flushPreview } = preview;
   const Fields = form.kind === "grid" ? GridFields : SharesFields;
   const collapsedListHeight = isCompact ? 0 : MIN_LIST_HEIGHT;
+
+  function saveCurrentSplit() {
+    const currentSplit = flushPreview();
+    if (currentSplit) {
+      saving.saveSplit(currentSplit);
+    }
+  }
 
   function toggleList() {
     Keyboard.dismiss();
@@ -86,9 +93,9 @@ export function SplitPanel({
           className="flex-1"
           icon="checkmark"
           label={t(`split.save.${form.kind}`)}
-          isDisabled={!split}
-          isBusy={saving.isSaving || (isPending && split !== null)}
-          onPress={() => saving.saveSplit(split)}
+          isDisabled={!split && !isPending}
+          isBusy={saving.isSaving}
+          onPress={saveCurrentSplit}
         />
       </View>
     </>

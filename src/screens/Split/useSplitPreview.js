@@ -14,8 +14,9 @@ function attemptSplit(shape, settings) {
 }
 
 /**
- * Returns `{ split, error, isPending }` for `settings`, which is null while the form is invalid. While `isPending`,
- * `split` is the previous result of the same kind. `status` supplies the first result when a split is saved.
+ * Returns `{ split, error, isPending, flushPreview }` for `settings`, which is null while the form is invalid. While
+ * `isPending`, `split` is the previous result of the same kind; `flushPreview()` returns the current one without the
+ * delay, or undefined on an error. `status` supplies the first result when a split is saved.
  */
 export function useSplitPreview(shape, settings, status) {
   const [result, setResult] = useState(status.split && { shape, settings: status.lastSettings, split: status.split });
@@ -29,10 +30,17 @@ export function useSplitPreview(shape, settings, status) {
     return () => clearTimeout(timer);
   }, [isPending, shape, settings]);
 
+  function flushPreview() {
+    const currentResult = isPending ? attemptSplit(shape, settings) : result;
+    setResult(currentResult);
+    return currentResult.split;
+  }
+
   const isComparable = result?.shape === shape && result.settings.kind === settings?.kind;
   return {
     split: (isComparable && result.split) || null,
     error: (isComparable && !isPending && result.error) || null,
     isPending,
+    flushPreview,
   };
 }
