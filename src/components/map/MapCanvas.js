@@ -26,6 +26,7 @@ function SizedMapCanvas({
   onViewportMove,
   onViewportIdle,
   onTilesLoaded,
+  onStatusHeightChange,
 }) {
   const { MapSurface } = usePlatform();
   const isFocused = useIsFocused();
@@ -43,8 +44,8 @@ function SizedMapCanvas({
   // Memoized, because a drag renders this component with a new `drawing` on every frame.
   const scaleBar = useMemo(() => <ScaleBar viewport={viewport} />, [viewport]);
   const statusOverlay = useMemo(
-    () => <MapStatusOverlay status={tiles.status} padding={frame.padding} />,
-    [tiles.status, frame.padding],
+    () => <MapStatusOverlay status={tiles.status} padding={frame.padding} onHeightChange={onStatusHeightChange} />,
+    [tiles.status, frame.padding, onStatusHeightChange],
   );
 
   // React Native views trail a moving native map, so they are hidden until it stops.

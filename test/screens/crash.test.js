@@ -1,0 +1,21 @@
+import { act, screen } from "@testing-library/react-native";
+import { noop } from "es-toolkit";
+import { pressControl, renderApp, tapMap } from "../support/renderApp";
+import { SQUARE_100_M } from "../support/shapes";
+
+function ThrowingSheet() {
+  throw new Error("render failed");
+}
+
+test("a restart after a render error keeps the draft", async () => {
+  jest.spyOn(console, "error").mockImplementation(noop);
+  const { stores } = await renderApp();
+  for (const point of SQUARE_100_M) {
+    await tapMap(point);
+  }
+  await act(async () => void stores.overlays.getState().openOverlay(ThrowingSheet));
+
+  await pressControl("Restart");
+
+  expect(await screen.findByText("1.00")).toBeOnTheScreen();
+});
