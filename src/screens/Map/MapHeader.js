@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "../../components/AppText";
@@ -19,9 +20,12 @@ import { useLeaveEdit } from "./useLeaveEdit";
 /** The area that the style and locate buttons cover, below the top bar and against the right edge. */
 export const SIDE_BUTTONS_SIZE = { width: 60, height: 104 };
 
+const MIN_FULL_SEARCH_WIDTH = 220;
+
 function BrowsingBar() {
   const { t } = useLocalizer();
   const navigation = useNavigation();
+  const [searchWidth, setSearchWidth] = useState(MIN_FULL_SEARCH_WIDTH);
   const createButton = (icon, label, routeName) => (
     <IconButton variant="floating" icon={icon} label={label} onPress={() => navigation.navigate(routeName)} />
   );
@@ -29,13 +33,14 @@ function BrowsingBar() {
     <TopBar isFloating leading={createButton("folder-open-outline", t("map.library"), "Library")}>
       <TapTarget
         aria-label={t("map.search")}
-        className="h-12 max-w-content flex-1 flex-row items-center gap-2 rounded-full bg-white/95 px-4"
+        className="h-12 flex-1 flex-row items-center gap-2 rounded-full bg-white/95 px-4"
         style={SHADOWS.floating}
+        onLayout={({ nativeEvent }) => setSearchWidth(nativeEvent.layout.width)}
         onPress={() => navigation.navigate("Search")}
       >
         <Icon name="search" size={19} color={COLORS["secondary-on-glass"]} />
         <AppText variant="label" numberOfLines={1} className="shrink text-secondary-on-glass">
-          {t("map.search")}
+          {searchWidth < MIN_FULL_SEARCH_WIDTH ? t("map.searchShort") : t("map.search")}
         </AppText>
       </TapTarget>
       {createButton("settings-outline", t("map.settings"), "Settings")}
@@ -52,7 +57,11 @@ function EditingBar({ name }) {
   );
   return (
     <TopBar isFloating leading={cancelButton}>
-      <View accessible className="h-12 flex-1 justify-center rounded-full bg-accent px-5" style={SHADOWS.floating}>
+      <View
+        accessible
+        className="min-h-12 flex-1 justify-center rounded-full bg-accent px-5 py-1"
+        style={SHADOWS.floating}
+      >
         <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.15} className="-mb-0.5 text-white">
           {t("map.edit.title")}
         </AppText>

@@ -21,6 +21,7 @@ import { useRouteParams } from "./useRouteParams";
 import { WalkStatusCard } from "./walk/WalkStatusCard";
 
 const PANEL_MARGIN = 12;
+const CARD_GAP = 4;
 // The panel's height at the default text size, used until its first layout.
 const INITIAL_PANEL_HEIGHT = 204;
 
@@ -31,6 +32,7 @@ export function MapScreen() {
   const mapRef = useRef(null);
   const [viewport, setViewport] = useState(null);
   const [panelHeight, setPanelHeight] = useState(INITIAL_PANEL_HEIGHT);
+  const [statusHeight, setStatusHeight] = useState(0);
   const { mode, isWalking } = useInputMode();
   const hasSelection = useDraft((state) => state.selection !== null);
   const savedPlots = useSavedPlots(viewport);
@@ -71,6 +73,7 @@ export function MapScreen() {
         savedPlots={savedPlots}
         showsScaleBar={card === null}
         onPress={commands.handleMapPress}
+        onStatusHeightChange={setStatusHeight}
         onViewportIdle={handleViewportIdle}
       />
       {mode === "center" && viewport && <Crosshair position={getScreenCenter(viewport)} />}
@@ -79,7 +82,7 @@ export function MapScreen() {
       <View
         pointerEvents="box-none"
         className="absolute left-3 right-3 items-center"
-        style={{ bottom: padding.bottom + ATTRIBUTION_HEIGHT }}
+        style={{ bottom: padding.bottom + Math.max(ATTRIBUTION_HEIGHT, statusHeight + CARD_GAP) }}
       >
         <View pointerEvents="box-none" className="w-full max-w-content">
           {card}

@@ -10,7 +10,7 @@ import { MoreSheet } from "./MoreSheet";
 import { Readout } from "./Readout";
 import { useShapeActions } from "./useShapeActions";
 
-const MAX_NARROW_WIDTH = 320;
+const MIN_REGULAR_WIDTH = 320;
 
 /** Its height does not change while the user draws, because the crosshair lies midway between it and the top bar. */
 export function ControlPanel({ commands }) {
@@ -18,7 +18,7 @@ export function ControlPanel({ commands }) {
   const { mapView } = useStores();
   const { openOverlay, showToast } = useOverlays();
   const { mode, isWalking } = useInputMode();
-  const [isNarrow, setIsNarrow] = useState(false);
+  const [width, setWidth] = useState(MIN_REGULAR_WIDTH);
   const shapeActions = useShapeActions();
 
   function runUnlessWalking(action) {
@@ -38,18 +38,15 @@ export function ControlPanel({ commands }) {
 
   return (
     <TranslucentPanel className="pt-2.5">
-      <View
-        className="gap-2.5"
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setIsNarrow(layout.width < MAX_NARROW_WIDTH)}
-      >
-        <Readout isNarrow={isNarrow} onMorePress={() => runUnlessWalking(openMoreSheet)} />
+      <View className="gap-2.5" onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
+        <Readout width={width} onMorePress={() => runUnlessWalking(openMoreSheet)} />
         <SegmentedControl
           label={t("map.modes.label")}
           options={modeOptions}
           value={mode}
           onChange={(value) => value !== mode && runUnlessWalking(() => mapView.getState().setMode(value))}
         />
-        <ActionRow mode={mode} isNarrow={isNarrow} commands={commands} shapeActions={shapeActions} />
+        <ActionRow mode={mode} isNarrow={width < MIN_REGULAR_WIDTH} commands={commands} shapeActions={shapeActions} />
       </View>
     </TranslucentPanel>
   );

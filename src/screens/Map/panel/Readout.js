@@ -1,3 +1,5 @@
+import { clamp } from "es-toolkit";
+import { useState } from "react";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Chip } from "../../../components/Chip";
@@ -9,10 +11,15 @@ import { useLocalizer, useSettings } from "../../../state/AppContext";
 import { getActiveRing } from "../../../utils/draftEdits";
 import { summarizeAnalysis } from "../../../utils/geometry/shapeAnalysis";
 import { MIN_POINT_COUNTS } from "../../../utils/schemas/librarySchemas";
-import { COLORS } from "../../../utils/theme";
+import { COLORS, MIN_TOUCH_TARGET_SIZE } from "../../../utils/theme";
 import { LENGTH_UNITS } from "../../../utils/units/lengthUnits";
 import { useDraft } from "../useDraft";
 
+const MAX_FIGURE_SIZE = 36;
+const MIN_FIGURE_SIZE = 13;
+const DIGIT_WIDTH_EM = 0.64;
+// The More button and the gaps beside the unit chip.
+const CONTROLS_WIDTH = MIN_TOUCH_TARGET_SIZE + 16;
 const DETAIL_CLASS_NAME = "text-[0.875rem] leading-[1.25rem] text-secondary-on-glass";
 
 function LengthUnitChip() {
@@ -40,27 +47,29 @@ function LengthUnitChip() {
   );
 }
 
-/** `figure` is null until the shape has enough points, and `placeholder` names what will show. */
-function MainFigure({ figure, placeholder, isNarrow }) {
-  const isLong = (figure ?? placeholder).length > (isNarrow ? 6 : 9);
+/** Takes the largest size at which the whole text fits `maxWidth`, because a figure must never be cut short. */
+function MainFigure({ text, isPlaceholder, maxWidth }) {
+  const fontSize = clamp(Math.floor(maxWidth / (text.length * DIGIT_WIDTH_EM)), MIN_FIGURE_SIZE, MAX_FIGURE_SIZE);
   return (
     <AppText
       testID="main-figure"
-      variant={isLong ? "heading" : "readout"}
+      variant="readout"
       isTabular
       adjustsFontSizeToFit
+      allowFontScaling={false}
       numberOfLines={1}
-      maxFontSizeMultiplier={1.1}
-      className={mergeClassNames("shrink", figure === null && "text-secondary")}
+      className={mergeClassNames("shrink", isPlaceholder && "text-secondary")}
+      style={{ fontSize, lineHeight: MIN_TOUCH_TARGET_SIZE, letterSpacing: -fontSize / MAX_FIGURE_SIZE }}
     >
-      {figure ?? placeholder}
+      {text}
     </AppText>
   );
 }
 
 /** The only part of the panel that renders during a drag. */
-export function Readout({ isNarrow, onMorePress }) {
+export function Readout({ width, onMorePress }) {
   const { t, formatArea, formatAreaValue, formatCompoundArea, formatLength, formatLengthValue } = useLocalizer();
+  const [chipWidth, setChipWidth] = useState(0);
   const state = useDraft(({ kind, points, holes, isDrawingHole, analysis }) => ({
     kind,
     points,
@@ -72,6 +81,7 @@ export function Readout({ isNarrow, onMorePress }) {
   const isLine = state.kind === "line";
   const hasFigure = state.points.length >= MIN_POINT_COUNTS[state.kind];
   const figure = isLine ? formatLengthValue(perimeterM) : formatAreaValue(areaM2);
+  const placeholder = isLine ? t("common.length") : t("common.area");
   const compoundArea = isLine ? null : formatCompoundArea(areaM2);
 
   function getDetail() {
@@ -86,11 +96,13 @@ export function Readout({ isNarrow, onMorePress }) {
     <View>
       <View className="h-touch flex-row items-center gap-2">
         <MainFigure
-          figure={hasFigure ? figure : null}
-          placeholder={isLine ? t("common.length") : t("common.area")}
-          isNarrow={isNarrow}
+          text={hasFigure ? figure : placeholder}
+          isPlaceholder={!hasFigure}
+          maxWidth={width - chipWidth - CONTROLS_WIDTH}
         />
-        {isLine ? <LengthUnitChip /> : <UnitChip areaM2={areaM2} />}
+        <View className="max-w-[45%]" onLayout={({ nativeEvent }) => setChipWidth(nativeEvent.layout.width)}>
+          {isLine ? <LengthUnitChip /> : <UnitChip areaM2={areaM2} />}
+        </View>
         <IconButton
           variant="plain"
           icon="ellipsis-horizontal-circle-outline"

@@ -30,7 +30,7 @@ export function VertexCard({ commands }) {
         className="min-h-touch flex-1 flex-row items-center gap-1 pl-0.5"
         onPress={() => commands.correctByCoordinates(vertex)}
       >
-        <AppText isTabular maxFontSizeMultiplier={1.2} className="shrink text-[0.875rem] font-bold leading-[1.125rem]">
+        <AppText isTabular maxFontSizeMultiplier={1.1} className="shrink text-[13.5px] font-bold leading-[18px]">
           {coordinates}
         </AppText>
         <Icon name="create-outline" size={17} />
