@@ -41,8 +41,9 @@ test("export refusals", async ({ page }) => {
   await navigateTo(page, "Export", { scope: { measurementIds: [id] } });
   await pressByKey(page, "export.formats.pdf.title");
   await captureScreen(page, "export-too-many-points");
-  await pressByKey(page, "common.back");
+});
 
+test("export of nothing", async ({ page }) => {
   await navigateTo(page, "Export", { scope: { measurementIds: [] } });
   await captureScreen(page, "export-empty");
 });

@@ -7,18 +7,17 @@ import { PictureCard } from "./PictureCard";
 
 const POLL_INTERVAL_MS = 50;
 const TIMEOUT_MS = 10_000;
-// Longer than the half second for which a replaced tile overlay stays on the map.
-const MAP_SETTLE_MS = 600;
-const CARD_SETTLE_MS = 150;
+// A view is drawn a few frames after it reports that it has loaded.
+const SETTLE_MS = 200;
 
-/** Resolves with true once `isReady()` has held for `settleMs`, and with false after TIMEOUT_MS. */
-async function waitUntil(isReady, settleMs, signal) {
+/** Resolves with true once `isReady()` has held for SETTLE_MS, and with false after TIMEOUT_MS. */
+async function waitUntil(isReady, signal) {
   let readyDurationMs = 0;
   for (let elapsedMs = 0; elapsedMs < TIMEOUT_MS; elapsedMs += POLL_INTERVAL_MS) {
     await delay(POLL_INTERVAL_MS);
     throwIfCancelled(signal);
     readyDurationMs = isReady() ? readyDurationMs + POLL_INTERVAL_MS : 0;
-    if (readyDurationMs >= settleMs) {
+    if (readyDurationMs >= SETTLE_MS) {
       return true;
     }
   }
@@ -59,7 +58,7 @@ export function usePictureStage() {
 
       const mapProps = { mapRef, bounds, renderOverlay, onTilesLoaded: () => (hasBaseMapLoaded = true) };
       setStageView(<MapStage key={mapCount++} {...mapProps} />);
-      hasMapFailed = !(await waitUntil(isMapSettled, MAP_SETTLE_MS, signal));
+      hasMapFailed = !(await waitUntil(isMapSettled, signal));
       if (hasMapFailed || !mapRef.current.getTileStatus().hasImagery) {
         return null;
       }
@@ -74,7 +73,7 @@ export function usePictureStage() {
       let hasImage = !card.picture.imageUri;
       const handlers = { onLayout: () => (hasLayout = true), onImageLoad: () => (hasImage = true) };
       setStageView(<PictureCard cardRef={cardRef} {...card} {...handlers} />);
-      if (!(await waitUntil(() => hasLayout && hasImage, CARD_SETTLE_MS, signal))) {
+      if (!(await waitUntil(() => hasLayout && hasImage, signal))) {
         throw new Error(`PictureCard was not ready in ${TIMEOUT_MS} ms: hasLayout ${hasLayout}, hasImage ${hasImage}`);
       }
       return viewCapture.capturePng(cardRef);

@@ -114,7 +114,7 @@ test("opens a report of several with a summary, whose total area omits lines", a
   expect(facts).toMatchObject({ "Total area": "1.00 ha", "Length of lines": "300 m" });
   expect(tables[0].rows).toEqual([
     ["1", "Fence", "–", "–", "300 m", "4"],
-    ["2", "North field", "1.00 ha", "10,000.00 m²", "400 m", "4"],
+    ["2", "North field", "1.00 ha", "10,000.00", "400 m", "4"],
   ]);
 });
 

@@ -9,6 +9,14 @@ const MIN_LABELLED_EDGE_LENGTH = 50;
 const MIN_DOT_SPACING = 12;
 // Vertices that lie closer together than this are numbered at intervals, so that the outline stays visible.
 const DENSE_NUMBER_SPACING = 44;
+// The positions that a badge tries in turn. They stay close, so that it cannot be taken for a neighbour's.
+const BADGE_SHIFTS = [
+  [0, 0],
+  [0, 8],
+  [0, -8],
+  [8, 0],
+  [-8, 0],
+];
 
 const interpolate = (start, end, fraction) => ({
   x: start.x + (end.x - start.x) * fraction,
@@ -38,7 +46,12 @@ export function createLabelLayout() {
     return isFree;
   }
 
-  const placeBadge = (center, text) => (reserveCircles([center], getBadgeRadius(text)) ? drawBadge(center, text) : "");
+  function placeBadge({ x, y }, text) {
+    const centers = BADGE_SHIFTS.map(([shiftX, shiftY]) => ({ x: x + shiftX, y: y + shiftY }));
+    const freeCenter = centers.find((center) => reserveCircles([center], getBadgeRadius(text)));
+    return freeCenter ? drawBadge(freeCenter, text) : "";
+  }
+
   const placeLabel = (center, text) => (reserveCircles([center], getBadgeRadius(text)) ? drawLabel(center, text) : "");
 
   /** `getText` is called only for an edge that may be long enough, because measuring an edge is slow. */

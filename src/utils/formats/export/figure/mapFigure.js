@@ -16,7 +16,7 @@ import { createLabelLayout } from "./figureLabels";
 import { FIGURE_ASPECT_RATIO } from "./figureSize";
 import { drawNorthArrow, drawPath, drawScaleBar, formatPathData } from "./svgParts";
 
-const OUTLINE_MARGIN = 56;
+const OUTLINE_MARGIN = 48;
 const MAX_SCALE_BAR_FRACTION = 0.2;
 const MIN_VERTEX_SPACING = 0.5;
 const MIN_NUMBERED_CELL_SIZE = 26;

@@ -14,6 +14,11 @@ export function renderHeading({ reportTitle, date, title, subtitle }) {
   return masthead + renderText("h1", title) + renderText("p", subtitle, "secondary");
 }
 
+/** `measurementName` tells the reader of a later page which measurement it belongs to. */
+export function renderCaption(title, measurementName) {
+  return `<div class="caption">${renderText("h2", title)}${renderText("p", measurementName, "secondary")}</div>`;
+}
+
 function renderFacts(facts, className) {
   const itemsHtml = facts.map(({ label, value, remarks = [] }) => {
     const remarksHtml = remarks.map((remark) => renderText("p", remark)).join("");
@@ -41,25 +46,25 @@ export function renderRow(columns, cells, tagName = "td") {
 }
 
 /** WebKit does not repeat a `thead` on each page, so a long table is written as one unbreakable table for each page. */
-export function renderTable(caption, columns, rowsHtml) {
+export function renderTable(captionHtml, columns, rowsHtml) {
   const titles = columns.map(({ title }) => title);
-  const headHtml = `${renderText("h2", caption)}<table><thead>${renderRow(columns, titles, "th")}</thead>`;
+  const headHtml = `${captionHtml}<table><thead>${renderRow(columns, titles, "th")}</thead>`;
   return chunk(rowsHtml, ROWS_PER_PAGE)
     .map((pageRowsHtml) => `<div class="block">${headHtml}<tbody>${pageRowsHtml.join("")}</tbody></table></div>`)
     .join("");
 }
 
 export function renderNote(title, note) {
-  return note ? `<div class="notes">${renderText("h2", title)}${renderText("p", note, "note")}</div>` : "";
+  return note ? `<div class="notes">${renderCaption(title)}${renderText("p", note, "note")}</div>` : "";
 }
 
 /** `photos` is a list of `{ dataUri, caption }`. One without `dataUri` shows only its caption. */
-export function renderPhotos(title, photos) {
+export function renderPhotos(captionHtml, photos) {
   const renderPhoto = ({ dataUri, caption }) =>
     `<figure>${dataUri ? `<img alt="" src="${dataUri}">` : ""}${renderText("figcaption", caption, "fine-print")}</figure>`;
   return chunk(photos, PHOTOS_PER_ROW)
     .map((row, index) => {
-      const titleHtml = index === 0 ? renderText("h2", title) : "";
+      const titleHtml = index === 0 ? captionHtml : "";
       return `<div class="block">${titleHtml}<div class="photos">${row.map(renderPhoto).join("")}</div></div>`;
     })
     .join("");

@@ -3,14 +3,9 @@ import { sumBy } from "es-toolkit";
 import { computeSlopedArea, convertPitchToRise } from "../../../geometry/roofPitch";
 import { computeExcludedArea } from "../attributes";
 
-/** Returns the area in m² with two decimals, as deeds and plans give it. */
-export function formatSquareMeters(areaM2, { formatFixed, getAreaUnitSymbol }) {
-  return `${formatFixed(areaM2, 2)} ${getAreaUnitSymbol("m2")}`;
-}
-
 function listAreaFigures(label, areaM2, localizer) {
   const { t, formatArea, formatCompoundArea, formatUnitDefinition, getAreaUnitSymbol } = localizer;
-  const squareMeters = formatSquareMeters(areaM2, localizer);
+  const squareMeters = `${localizer.formatFixed(areaM2, 2)} ${getAreaUnitSymbol("m2")}`;
   if (getAreaUnitSymbol() === getAreaUnitSymbol("m2")) {
     return [{ label, value: squareMeters }];
   }

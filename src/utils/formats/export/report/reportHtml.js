@@ -1,6 +1,6 @@
 import { mapInSeries } from "../../../mapInSeries";
 import { startExportTask } from "../exportTask";
-import { renderHeading, renderNote, renderPhotos, renderPlan, renderText } from "./reportBlocks";
+import { renderCaption, renderHeading, renderNote, renderPhotos, renderPlan, renderText } from "./reportBlocks";
 import { listMeasurementDetails, listMeasurementFigures, listTotalFigures } from "./reportFacts";
 import { REPORT_STYLE } from "./reportStyle";
 import { createReportTables } from "./reportTables";
@@ -48,7 +48,7 @@ export async function renderReportHtml({ title, createdAt, overviewPicture, sect
       renderNote(t("report.notes"), measurement.note),
       await tables.renderVertexTables(measurement),
       await tables.renderSplitTables(measurement),
-      renderPhotos(t("report.photos"), captionedPhotos),
+      renderPhotos(renderCaption(t("report.photos"), measurement.name), captionedPhotos),
     ].join("");
   }
 

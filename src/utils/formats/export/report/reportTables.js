@@ -2,8 +2,7 @@ import { chunk } from "es-toolkit";
 import { listRings } from "../../../geometry/ring";
 import { mapInSeries } from "../../../mapInSeries";
 import { formatVertexNumber, measureOutgoingEdge } from "../features";
-import { renderRow, renderTable } from "./reportBlocks";
-import { formatSquareMeters } from "./reportFacts";
+import { renderCaption, renderRow, renderTable } from "./reportBlocks";
 
 const COORDINATE_DECIMAL_PLACES = 9;
 const BEARING_DECIMAL_PLACES = 2;
@@ -25,7 +24,7 @@ export function createReportTables({ localizer, coordFormat, mapPoints }) {
     return hasSecondFormat ? [...degrees, formatCoordinate(point)] : degrees;
   }
 
-  const listAreaCells = (areaM2) => [formatArea(areaM2), formatSquareMeters(areaM2, localizer)];
+  const listAreaCells = (areaM2) => [formatArea(areaM2), localizer.formatFixed(areaM2, 2)];
 
   function renderSummaryTable(measurements) {
     const columns = [
@@ -40,7 +39,7 @@ export function createReportTables({ localizer, coordFormat, mapPoints }) {
       const cells = [String(index + 1), name, ...areaCells, formatLength(perimeterM), formatNumber(points.length)];
       return renderRow(columns, cells);
     });
-    return renderTable(t("report.summary"), columns, rowsHtml);
+    return renderTable(renderCaption(t("report.summary")), columns, rowsHtml);
   }
 
   async function renderVertexTables(measurement) {
@@ -63,12 +62,12 @@ export function createReportTables({ localizer, coordFormat, mapPoints }) {
         return renderRow(columns, cells);
       });
       const caption = ringIndex === 0 ? t("report.coordinates") : t("report.holeCoordinates", { number: ringIndex });
-      return renderTable(caption, columns, rowsHtml);
+      return renderTable(renderCaption(caption, measurement.name), columns, rowsHtml);
     });
     return tablesHtml.join("");
   }
 
-  async function renderGridTable({ parameters, cells }) {
+  async function renderGridTable({ name, split: { parameters, cells } }) {
     const cellColumns = [{ title: t("report.cell"), className: "number" }, ...areaColumns];
     const columns = cells.slice(0, CELLS_PER_ROW).flatMap(() => cellColumns);
     const listCellTexts = ({ index, areaM2 }) => [String(index + 1), ...listAreaCells(areaM2)];
@@ -79,18 +78,18 @@ export function createReportTables({ localizer, coordFormat, mapPoints }) {
       size: `${formatNumber(parameters.cellSizeM, 2)} ${localizer.getLengthUnitSymbol("m")}`,
       angle: `${formatNumber(parameters.rotationDeg, 1)}°`,
     });
-    return renderTable(caption, columns, rowsHtml);
+    return renderTable(renderCaption(caption, name), columns, rowsHtml);
   }
 
-  function renderShareTable({ cells }, totalAreaM2) {
+  function renderShareTable({ name, areaM2: totalAreaM2, split: { cells } }) {
     const columns = [{ title: t("report.share"), className: "number" }, ...areaColumns, { title: "%" }];
     const rowsHtml = cells.map(({ index, areaM2 }) =>
       renderRow(columns, [String(index + 1), ...listAreaCells(areaM2), formatNumber((100 * areaM2) / totalAreaM2, 2)]),
     );
-    return renderTable(t("report.shares"), columns, rowsHtml);
+    return renderTable(renderCaption(t("report.shares"), name), columns, rowsHtml);
   }
 
-  function renderCutTable({ cuts }) {
+  function renderCutTable({ name, split: { cuts } }) {
     const columns = [
       { title: t("report.betweenShares"), className: "number" },
       { title: t("report.point"), className: "text" },
@@ -106,14 +105,16 @@ export function createReportTables({ localizer, coordFormat, mapPoints }) {
       ]),
       renderRow(columns, ["", t("report.cutEnd"), ...listCoordinateCells(end)]),
     ]);
-    return renderTable(t("report.cuts"), columns, rowsHtml);
+    return renderTable(renderCaption(t("report.cuts"), name), columns, rowsHtml);
   }
 
-  async function renderSplitTables({ split, areaM2 }) {
-    if (!split) {
+  async function renderSplitTables(measurement) {
+    if (!measurement.split) {
       return "";
     }
-    return split.kind === "grid" ? renderGridTable(split) : renderShareTable(split, areaM2) + renderCutTable(split);
+    return measurement.split.kind === "grid"
+      ? renderGridTable(measurement)
+      : renderShareTable(measurement) + renderCutTable(measurement);
   }
 
   return { renderSummaryTable, renderVertexTables, renderSplitTables };
