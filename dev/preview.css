@@ -65,3 +65,8 @@
   color: #1d4ed8;
   font: 600 13px Inter;
 }
+
+/* A phone draws no focus ring round a text field. */
+.preview-phone :is(input, textarea) {
+  outline: none;
+}

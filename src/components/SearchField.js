@@ -16,7 +16,6 @@ export function SearchField({ label, value, onChangeText, trailing, className, .
         role="searchbox"
         aria-label={label}
         className="min-h-12 min-w-0 flex-1 px-2 py-0 font-inter text-[1rem] font-semibold text-ink"
-        style={{ outlineWidth: 0 }}
         placeholder={label}
         placeholderTextColor={COLORS.secondary}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

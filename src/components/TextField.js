@@ -64,7 +64,7 @@ export function TextField({ label, error, hint, suffix, characterLimit, classNam
               "min-w-0 flex-1 px-0 py-0.5 font-inter text-[1.0625rem] font-semibold text-ink",
               inputProps.multiline && "min-h-20 font-medium",
             )}
-            style={{ outlineWidth: 0, textAlignVertical: "top" }}
+            style={{ textAlignVertical: "top" }}
             placeholderTextColor={COLORS.secondary}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             onFocus={handleFocus}
