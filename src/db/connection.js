@@ -8,7 +8,8 @@ import { convertStorageError } from "../utils/storageErrors";
  * A `runTransaction` callback must use the `transaction` that it receives: the returned object would wait for it forever.
  */
 export function createConnection(sqlite) {
-  const enqueue = pLimit(1);
+  const limit = pLimit(1);
+  const enqueue = (task) => limit(task).catch((error) => Promise.reject(convertStorageError(error)));
 
   async function executeTransaction(executeStatements) {
     await sqlite.execAsync("BEGIN IMMEDIATE");
@@ -28,12 +29,6 @@ export function createConnection(sqlite) {
   return {
     getAllAsync: (sql, parameters = []) => enqueue(() => sqlite.getAllAsync(sql, parameters)),
     getFirstAsync: (sql, parameters = []) => enqueue(() => sqlite.getFirstAsync(sql, parameters)),
-    async runTransaction(executeStatements) {
-      try {
-        return await enqueue(() => executeTransaction(executeStatements));
-      } catch (error) {
-        throw convertStorageError(error);
-      }
-    },
+    runTransaction: (executeStatements) => enqueue(() => executeTransaction(executeStatements)),
   };
 }

@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import * as v from "valibot";
 import { deleteExpiredSharedFiles, deleteLeftoverTemporaryFiles } from "../services/temporaryFiles";
 import { timestampSchema } from "../utils/schemas/librarySchemas";
@@ -7,6 +8,23 @@ const backupStateSchema = v.object({ lastBackupAt: v.nullable(timestampSchema) }
 
 export function createBackupStore({ services, storage, settings, queryClient, draft, tiles }) {
   const { device, fileSystem } = services.platform;
+  // A restore that is still cleaning up after a cancel would delete the photo files of the next one.
+  const enqueueRestore = pLimit(1);
+
+  async function runRestore(backup, mode, task) {
+    try {
+      await tiles.getState().stopDownloads();
+      const result = await services.backup.restoreBackup(backup, mode, task);
+      queryClient.invalidateQueries();
+      if (mode === "replace") {
+        settings.getState().updateSettings(backup.data.settings);
+      }
+      await draft.getState().reload();
+      return result;
+    } finally {
+      await tiles.getState().reload();
+    }
+  }
 
   return createPersistedStore({ name: "backup", storage, schema: backupStateSchema }, (set) => ({
     lastBackupAt: null,
@@ -24,19 +42,6 @@ export function createBackupStore({ services, storage, settings, queryClient, dr
     },
 
     /** Restores a result of `services.backup.openBackup`, then refreshes everything that holds database content. */
-    async restoreBackup(backup, mode, task) {
-      await tiles.getState().stopDownloads();
-      try {
-        const result = await services.backup.restoreBackup(backup, mode, task);
-        if (mode === "replace") {
-          settings.getState().updateSettings(backup.data.settings);
-        }
-        await draft.getState().reload();
-        queryClient.invalidateQueries();
-        return result;
-      } finally {
-        await tiles.getState().reload();
-      }
-    },
+    restoreBackup: (backup, mode, task) => enqueueRestore(runRestore, backup, mode, task),
   }));
 }

@@ -1,12 +1,13 @@
 import { AppError } from "./AppError";
 
-// SQLite, POSIX and Foundation report a full disk only in the message text.
-const DISK_FULL_PATTERN = /disk is full|ENOSPC|no space left|enough space|out of space/i;
+// SQLite, POSIX and Foundation report these conditions only in the message text.
+const MESSAGE_PATTERNS = {
+  disk_full: /disk is full|ENOSPC|no space left|enough space|out of space/i,
+  database_unreadable: /disk image is malformed/,
+};
 
-/** Returns an AppError with the code "disk_full" when `error` reports a full disk, and otherwise `error` itself. */
+/** Returns an AppError when `error` reports a full disk or a corrupt database, and otherwise `error` itself. */
 export function convertStorageError(error) {
-  if (!(error instanceof AppError) && DISK_FULL_PATTERN.test(error.message)) {
-    return new AppError("disk_full", `write failed on a full disk: ${error.message}`, { cause: error });
-  }
-  return error;
+  const code = Object.keys(MESSAGE_PATTERNS).find((name) => MESSAGE_PATTERNS[name].test(error.message));
+  return code && !(error instanceof AppError) ? new AppError(code, error.message, { cause: error }) : error;
 }

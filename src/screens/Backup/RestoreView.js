@@ -37,12 +37,15 @@ export function RestoreView({ backup, onClose }) {
 
   async function confirmReplace() {
     const counts = await services.backup.countLibraryContents();
-    if (Object.values(counts).every((count) => count === 0)) {
+    const countLines = Object.entries(counts)
+      .filter(([, count]) => count > 0)
+      .map(([name, count]) => t("restore.confirm.countLine", { label: t(`backup.counts.${name}`), count }));
+    if (countLines.length === 0) {
       return true;
     }
     return confirmAction({
       title: t("restore.confirm.title"),
-      message: t("restore.confirm.message", counts),
+      message: [t("restore.confirm.message"), "", ...countLines].join("\n"),
       confirmLabel: t("restore.confirm.action"),
       isDestructive: true,
     });
