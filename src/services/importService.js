@@ -26,8 +26,8 @@ async function detectOutsideHole({ points, holes }, passCheckpoint) {
   return false;
 }
 
-async function inspectPlot(plot, passCheckpoint) {
-  const figures = await measurePolygonInSteps(plot, passCheckpoint);
+async function inspectPlot(plot, passCheckpoint, onProgress) {
+  const figures = await measurePolygonInSteps(plot, passCheckpoint, onProgress);
   const hasCrossingEdges = (await findCrossingInSteps([plot.points, ...plot.holes], passCheckpoint)) !== null;
   const hasOutsideHole = !hasCrossingEdges && (await detectOutsideHole(plot, passCheckpoint));
   const hasUnreadableText = (plot.name + plot.note).includes(REPLACEMENT_CHARACTER);
@@ -66,8 +66,12 @@ export function createImportService({ platform, library }) {
       const passCheckpoint = createCheckpoint(signal);
       const reportInspection = scaleProgress(onProgress, PARSING_SHARE, 1);
       const plots = await mapInSeries(measurements, (measurement, index) => {
-        reportInspection(index / measurements.length);
-        return inspectPlot(measurement, passCheckpoint);
+        const onPlotProgress = scaleProgress(
+          reportInspection,
+          index / measurements.length,
+          (index + 1) / measurements.length,
+        );
+        return inspectPlot(measurement, passCheckpoint, onPlotProgress);
       });
       return { plots, skipped, areaM2: sumBy(plots, ({ figures }) => figures.areaM2) };
     },

@@ -52,13 +52,16 @@ export function measurePolygon({ points, holes = [] }) {
   return subtractHoles([points, ...holes].map(measureSignedRing));
 }
 
-/** Resolves with exactly the result of `measurePolygon`, and awaits `passCheckpoint` as it goes. */
-export async function measurePolygonInSteps({ points, holes = [] }, passCheckpoint) {
+/** Resolves with exactly the result of `measurePolygon`, and awaits `passCheckpoint` as it goes. `onProgress` follows the outer ring. */
+export async function measurePolygonInSteps({ points, holes = [] }, passCheckpoint, onProgress) {
   const ringFigures = [];
   for (const ring of [points, ...holes]) {
     const accumulator = WGS84.Polygon(false);
     for (let index = 0; index < ring.length; index += POINTS_PER_STEP) {
       addPoints(accumulator, ring.slice(index, index + POINTS_PER_STEP));
+      if (ring === points) {
+        onProgress?.(index / ring.length);
+      }
       await passCheckpoint();
     }
     ringFigures.push(computeSignedFigures(accumulator));

@@ -43,7 +43,7 @@ function findSectionEnd(text, sectionStart, offset) {
 }
 
 /**
- * Cuts `text` into small documents for xmldom, which needs some 40 times a document's size in memory. They hold only the
+ * Cuts `text` into small documents for xmldom, which needs many times a document's size in memory. They hold only the
  * elements that have a rule in `rules`, a Map keyed by local name, without prefixes. Yields `{ xml, reopenedDepth,
  * endOffset }`; the root of `xml` starts with the `reopenedDepth` nested groups that the previous batch left open.
  */
