@@ -11,7 +11,7 @@ async function startStalledDownload() {
   );
   const app = await startTestApp(createPremiumPlatform({ network }));
   const regionId = await app.services.offlineRegions.createRegion(createRegionInput());
-  await waitUntil(() => network.requestedUrls.length === 5 + 4);
+  await waitUntil(() => network.requestedUrls.length === 5 + 4 && app.stores.tiles.getState().download.percent > 0);
   return { ...app, network, regionId, releaseServer: () => (isStalled = false) };
 }
 

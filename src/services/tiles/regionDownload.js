@@ -12,6 +12,7 @@ const MAX_ATTEMPT_COUNT = 4;
 const MAX_RETRY_AFTER_MS = 10 * 60_000;
 const MAX_CONSECUTIVE_FAILURES = 8;
 const TRANSIENT_ERROR_CODES = ["tile_unreachable", "tile_server_error", "tile_server_busy"];
+const MAX_PENDING_SAVES = 200;
 const ADOPTION_BATCH_SIZE = 1000;
 const FREE_SPACE_CHECK_TILE_COUNT = 200;
 
@@ -39,7 +40,7 @@ export async function downloadRegion({ fileSystem, database, tiles, backoffMs },
   const passCheckpoint = createCheckpoint(signal);
   const pendingTiles = (await listMissingTiles(database, region, passCheckpoint)).reverse();
   const controller = new AbortController();
-  const stopWorkers = () => controller.abort();
+  const pendingSaves = new Set();
   let storedCount = region.tileCount - pendingTiles.length;
   let storedBytes = (await listRegions(database)).find(({ id }) => id === region.id).bytes;
   let absentCount = 0;
@@ -47,6 +48,11 @@ export async function downloadRegion({ fileSystem, database, tiles, backoffMs },
   let consecutiveFailureCount = 0;
   let tileError = null;
   let fatalError = null;
+
+  function failDownload(error) {
+    fatalError ??= error;
+    controller.abort();
+  }
 
   function reportProgress() {
     const progress = (storedCount + absentCount) / region.tileCount;
@@ -75,6 +81,13 @@ export async function downloadRegion({ fileSystem, database, tiles, backoffMs },
     }
   }
 
+  async function saveTile(path, bytes) {
+    await tiles.storage.saveTile(path, bytes, { regionId: region.id });
+    storedCount += 1;
+    storedBytes += bytes.length;
+    reportProgress();
+  }
+
   /** One failed tile fails the region in the end, but only a run of them stops the others. */
   async function downloadTile({ tile, path }) {
     let bytes;
@@ -90,13 +103,18 @@ export async function downloadRegion({ fileSystem, database, tiles, backoffMs },
     }
     consecutiveFailureCount = 0;
     if (bytes) {
-      await tiles.storage.saveTile(path, bytes, { regionId: region.id });
-      storedCount += 1;
-      storedBytes += bytes.length;
+      // The next request does not wait for the disk, unless the disk falls far behind.
+      const saving = saveTile(path, bytes)
+        .catch(failDownload)
+        .finally(() => pendingSaves.delete(saving));
+      pendingSaves.add(saving);
+      if (pendingSaves.size >= MAX_PENDING_SAVES) {
+        await saving;
+      }
     } else {
       absentCount += 1;
+      reportProgress();
     }
-    reportProgress();
   }
 
   async function checkFreeSpace() {
@@ -107,24 +125,20 @@ export async function downloadRegion({ fileSystem, database, tiles, backoffMs },
   }
 
   async function runWorker() {
-    try {
-      while (pendingTiles.length > 0 && !controller.signal.aborted) {
-        const pendingTile = pendingTiles.pop();
-        if (pendingTiles.length % FREE_SPACE_CHECK_TILE_COUNT === FREE_SPACE_CHECK_TILE_COUNT - 1) {
-          await checkFreeSpace();
-        }
-        await passCheckpoint();
-        await downloadTile(pendingTile);
+    while (pendingTiles.length > 0 && !controller.signal.aborted) {
+      const pendingTile = pendingTiles.pop();
+      if (pendingTiles.length % FREE_SPACE_CHECK_TILE_COUNT === FREE_SPACE_CHECK_TILE_COUNT - 1) {
+        await checkFreeSpace();
       }
-    } catch (error) {
-      fatalError ??= error;
-      stopWorkers();
+      await passCheckpoint();
+      await downloadTile(pendingTile);
     }
   }
 
   reportProgress();
-  signal.addEventListener("abort", stopWorkers);
-  await Promise.all(range(MAX_CONCURRENT_REQUESTS).map(runWorker));
+  signal.addEventListener("abort", () => controller.abort());
+  await Promise.all(range(MAX_CONCURRENT_REQUESTS).map(() => runWorker().catch(failDownload)));
+  await Promise.all(pendingSaves);
   await passCheckpoint();
   if (fatalError || tileError) {
     throw fatalError ?? tileError;

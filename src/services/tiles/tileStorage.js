@@ -1,10 +1,11 @@
-import { chunk, groupBy, noop } from "es-toolkit";
+import { chunk, delay, groupBy, noop } from "es-toolkit";
 import pLimit from "p-limit";
 import * as tileRepository from "../../db/tileRepository";
 import { createCheckpoint } from "../../utils/scheduling";
 import { createPlaceholderTileBytes } from "../../utils/tiles/placeholderTile";
 
 const DELETION_BATCH_SIZE = 100;
+const DOWNLOAD_BATCH_MS = 50;
 const PLACEHOLDER_FILE_NAME = "placeholder.png";
 const STAGING_DIRECTORY_NAME = "staging";
 
@@ -63,33 +64,40 @@ export function createTileStorage({ fileSystem, database, cacheLimitBytes }) {
 
   async function commitTiles(stagedTiles) {
     const storedTiles = await findTiles(stagedTiles.map(({ path }) => path));
-    const movedTiles = new Map();
-    try {
-      for (const tile of stagedTiles) {
-        if (isImprovement(tile.derivedFromZoom, movedTiles.get(tile.path) ?? storedTiles.get(tile.path))) {
-          await fileSystem.moveFile(tile.stagedUri, getUri(tile.path));
-          movedTiles.set(tile.path, tile);
-        } else {
-          await fileSystem.deleteEntry(tile.stagedUri);
-        }
+    const acceptedTiles = new Map();
+    for (const tile of stagedTiles) {
+      if (isImprovement(tile.derivedFromZoom, acceptedTiles.get(tile.path) ?? storedTiles.get(tile.path))) {
+        acceptedTiles.set(tile.path, tile);
       }
-      await database.runTransaction((transaction) => recordTiles(transaction, [...movedTiles.values()], stagedTiles));
+    }
+    const placeTile = (tile) =>
+      acceptedTiles.get(tile.path) === tile
+        ? fileSystem.moveFile(tile.stagedUri, getUri(tile.path))
+        : fileSystem.deleteEntry(tile.stagedUri);
+    const placements = stagedTiles.map(placeTile);
+    try {
+      await Promise.all(placements);
+      await database.runTransaction((transaction) =>
+        recordTiles(transaction, [...acceptedTiles.values()], stagedTiles),
+      );
     } catch (error) {
-      const unrecordedPaths = [...movedTiles.keys()].filter((path) => !storedTiles.has(path));
+      await Promise.allSettled(placements);
+      const unrecordedPaths = [...acceptedTiles.keys()].filter((path) => !storedTiles.has(path));
       await Promise.all(unrecordedPaths.map((path) => fileSystem.deleteEntry(getUri(path))));
       throw error;
     }
   }
 
-  /** Tiles that arrive while a commit runs share the next one. */
+  /** Tiles that arrive before a commit starts share it. A download can wait for a larger batch; the map cannot. */
   function joinBatch(stagedTile) {
     if (!openBatch) {
       const stagedTiles = [];
-      const commit = enqueue(() => {
+      const commitBatch = () => {
         openBatch = null;
         return commitTiles(stagedTiles);
-      });
-      openBatch = { stagedTiles, commit };
+      };
+      const batching = stagedTile.regionId ? delay(DOWNLOAD_BATCH_MS) : Promise.resolve();
+      openBatch = { stagedTiles, commit: batching.then(() => enqueue(commitBatch)) };
     }
     openBatch.stagedTiles.push(stagedTile);
     return openBatch.commit;

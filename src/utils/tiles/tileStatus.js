@@ -21,7 +21,8 @@ function describeNotice({ entries, isOnline, visibleRegions }, outcomes, zoom) {
  * `hasImagery` is false offline without tiles of our own, because Google does not say what its cache holds.
  */
 export function describeTileStatus(stack, outcomes, zoom) {
-  const visibleEntries = stack.entries.filter(({ sourceId }) => outcomes[sourceId]?.hasTiles);
+  // A source that is still loading may already show tiles, so it is credited.
+  const visibleEntries = stack.entries.filter(({ sourceId }) => outcomes[sourceId]?.hasTiles !== false);
   return {
     mapType: stack.mapType,
     attribution: uniq(visibleEntries.map(({ source }) => source.attribution).filter(Boolean)).join(" · "),

@@ -221,7 +221,8 @@ test("a restart mid-download resumes without fetching stored tiles again", async
     return new Promise(() => {});
   };
   const regionId = await killedApp.offlineRegions.createRegion(createRegionInput());
-  await waitUntil(() => writeCount === 5 + 4);
+  await waitUntil(async () => (await killedApp.offlineRegions.listRegions())[0].storedTileCount === 5);
+  await waitUntil(() => writeCount === TILE_KEYS.length);
   const storedTileKeys = listTileFilePaths(killedApp.platform)
     .filter((path) => path.startsWith(IMAGERY_SOURCE_ID))
     .map((path) => path.replace(`${IMAGERY_SOURCE_ID}/`, ""));
