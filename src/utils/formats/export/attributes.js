@@ -1,15 +1,20 @@
 import { isNil, omitBy, round, sumBy } from "es-toolkit";
-import { measureRing } from "../../geometry/geodesic";
+import { measurePolygonInSteps } from "../../geometry/geodesic";
 import { computeSlopedArea } from "../../geometry/roofPitch";
+import { mapInSeries } from "../../mapInSeries";
 
 const FIGURE_DECIMAL_PLACES = 6;
 
-export function computeExcludedArea(holes) {
-  return sumBy(holes, (hole) => measureRing(hole).areaM2);
+export async function measureExcludedArea(holes, passCheckpoint) {
+  const holeFigures = await mapInSeries(holes, (points) => measurePolygonInSteps({ points }, passCheckpoint));
+  return sumBy(holeFigures, ({ areaM2 }) => areaM2);
 }
 
-function listAreaFigures({ shapes, areaM2, perimeterM, roofPitchDeg }) {
-  const excludedAreaM2 = computeExcludedArea(shapes.flatMap(({ holes }) => holes));
+async function listAreaFigures({ shapes, areaM2, perimeterM, roofPitchDeg }, passCheckpoint) {
+  const excludedAreaM2 = await measureExcludedArea(
+    shapes.flatMap(({ holes }) => holes),
+    passCheckpoint,
+  );
   return {
     area_m2: areaM2,
     perim_m: perimeterM,
@@ -22,14 +27,14 @@ function listAreaFigures({ shapes, areaM2, perimeterM, roofPitchDeg }) {
 }
 
 /**
- * Returns a feature's attributes under the names that GeoJSON, KML and CSV share, without those that do not apply.
+ * Resolves with a feature's attributes under the names that GeoJSON, KML and CSV share, without those that do not apply.
  * With a `localizer`, the area is also given in the user's unit, with the unit's local size.
  */
-export function createAttributes(feature, localizer) {
+export async function createAttributes(feature, localizer, passCheckpoint) {
   const isLine = feature.kind === "line";
   const attributes = {
     kind: feature.kind,
-    ...(isLine ? { length_m: feature.perimeterM } : listAreaFigures(feature)),
+    ...(isLine ? { length_m: feature.perimeterM } : await listAreaFigures(feature, passCheckpoint)),
     area_text: isLine ? null : localizer?.formatAreaWithDefinition(feature.areaM2),
     area_compound: isLine ? null : localizer?.formatCompoundArea(feature.areaM2),
     gps_accuracy_m: feature.accuracyM,

@@ -1,6 +1,6 @@
-import { chunk, maxBy, meanBy } from "es-toolkit";
-import { wrapLongitude } from "../../geometry/bounds";
-import { listRings } from "../../geometry/ring";
+import { maxBy, meanBy } from "es-toolkit";
+import { computeBounds, computeBoundsCenter, wrapLongitude } from "../../geometry/bounds";
+import { findInteriorPoint } from "../../geometry/split/cellLookup";
 
 /** Returns a ring's area and first moments in the plane of degrees from `origin`, all positive for either winding. */
 function computeRingMoments(ring, origin) {
@@ -45,35 +45,16 @@ export function computeCentroid(features) {
   return { lat: meanBy(vertices, ({ lat }) => lat), lng: wrapLongitude(origin.lng + lngOffsetDeg) };
 }
 
-/** Returns the `{ west, east }` stretches of the parallel through `point` that lie inside `rings`, relative to it. */
-function listInsideStretches(rings, point) {
-  const crossingsDeg = [];
-  for (const ring of rings) {
-    let start = ring.at(-1);
-    for (const end of ring) {
-      if (start.lat > point.lat !== end.lat > point.lat) {
-        const fraction = (point.lat - start.lat) / (end.lat - start.lat);
-        crossingsDeg.push(wrapLongitude(start.lng - point.lng) + fraction * wrapLongitude(end.lng - start.lng));
-      }
-      start = end;
-    }
-  }
-  crossingsDeg.sort((first, second) => first - second);
-  return chunk(crossingsDeg, 2).map(([west, east]) => ({ west, east }));
+function computeBoundsSize({ points }) {
+  const { south, west, north, east } = computeBounds(points);
+  return (north - south) * (east - west);
 }
 
-/** Returns a point on a line, or inside an area. The centroid itself can lie in a hole or outside a concave outline. */
-export function findLabelPoint(feature) {
-  const { points } = feature.shapes[0];
-  if (feature.kind === "line") {
-    const middleIndex = Math.floor(points.length / 2);
-    return computeCentroid([{ kind: "line", shapes: [{ points: points.slice(middleIndex - 1, middleIndex + 1) }] }]);
+/** Returns the middle of a line's middle edge, or a point inside an area's largest polygon. */
+export function findLabelPoint({ kind, shapes }) {
+  if (kind === "line") {
+    const middleIndex = Math.floor(shapes[0].points.length / 2);
+    return computeBoundsCenter(computeBounds(shapes[0].points.slice(middleIndex - 1, middleIndex + 1)));
   }
-  const centroid = computeCentroid([feature]);
-  const stretches = listInsideStretches(feature.shapes.flatMap(listRings), centroid);
-  const widest = maxBy(stretches, ({ west, east }) => east - west);
-  if (!widest) {
-    return computeCentroid([{ ...feature, shapes: feature.shapes.slice(0, 1) }]);
-  }
-  return { lat: centroid.lat, lng: wrapLongitude(centroid.lng + (widest.west + widest.east) / 2) };
+  return findInteriorPoint(maxBy(shapes, computeBoundsSize));
 }

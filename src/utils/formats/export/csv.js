@@ -12,8 +12,8 @@ import { formatDegrees } from "./planarGeometry";
 const BYTE_ORDER_MARK = "\uFEFF";
 const LINE_BREAK = "\r\n";
 const UNPARSE_OPTIONS = {
-  // A spreadsheet would run text that starts with one of these as a formula. A negative number is harmless.
-  escapeFormulae: /^(?!-\d+(\.\d+)?$)\s*[=+\-@\t\r＝＋－＠]/,
+  // A spreadsheet would run text that starts with one of these as a formula.
+  escapeFormulae: /^\s*[=+\-@\t\r＝＋－＠]/,
   // A quoted name stays one cell in a spreadsheet that splits lines at semicolons.
   quotes: [true],
 };
@@ -32,6 +32,7 @@ const ATTRIBUTE_COLUMNS = [
   "sloped_area_m2",
   "gps_accuracy_m",
 ];
+const EMPTY_ATTRIBUTE_CELLS = ",".repeat(ATTRIBUTE_COLUMNS.length - 1);
 
 function listUtmValues(point) {
   const utm = convertToUtm(point);
@@ -45,23 +46,28 @@ const COORDINATE_COLUMNS = {
   utm: { names: ["utm_zone", "utm_easting_m", "utm_northing_m"], listValues: listUtmValues },
 };
 
-const formatRow = (values) => Papa.unparse([values], UNPARSE_OPTIONS);
+const formatCells = (values) => Papa.unparse([values], UNPARSE_OPTIONS);
 
 /**
  * Resolves with a table of one row for each vertex. A feature's figures are in its first row only, so that a column's
  * sum is the total. `options` is `{ coordFormat, localizer, signal, onProgress }`.
  */
 export async function serializeCsv(measurements, options = {}) {
-  const { features, mapPoints } = await startExportTask(measurements, options);
+  const { features, mapPoints, passCheckpoint } = await startExportTask(measurements, options);
   const coordinateColumns = COORDINATE_COLUMNS[options.coordFormat ?? "decimal"];
 
-  function serializeRing({ name, kind }, ring, { polygonIndex, ringIndex }, attributes) {
-    return mapPoints(ring, (point, pointIndex) => {
-      const edge = measureOutgoingEdge(ring, pointIndex, kind);
+  // Only the cells that can hold text go through the CSV library, once for each feature.
+  async function serializeFeature(feature) {
+    const attributes = await createAttributes(feature, options.localizer, passCheckpoint);
+    const identityCells = formatCells([feature.name, feature.kind]);
+    const attributeCells = formatCells(ATTRIBUTE_COLUMNS.map((column) => attributes[column]));
+
+    function formatRow(ring, polygonIndex, ringIndex, pointIndex) {
+      const point = ring[pointIndex];
+      const edge = measureOutgoingEdge(ring, pointIndex, feature.kind);
       const isFirstRow = polygonIndex === 0 && ringIndex === 0 && pointIndex === 0;
-      return formatRow([
-        name,
-        kind,
+      return [
+        identityCells,
         polygonIndex + 1,
         ringIndex || null,
         pointIndex + 1,
@@ -70,19 +76,21 @@ export async function serializeCsv(measurements, options = {}) {
         ...coordinateColumns.listValues(point),
         edge?.lengthM.toFixed(3),
         edge && (Number(edge.bearingDeg.toFixed(4)) % 360).toFixed(4),
-        ...ATTRIBUTE_COLUMNS.map((column) => (isFirstRow ? attributes[column] : null)),
-      ]);
-    });
+        isFirstRow ? attributeCells : EMPTY_ATTRIBUTE_CELLS,
+      ].join(",");
+    }
+
+    return mapInSeries(feature.shapes, (shape, polygonIndex) =>
+      mapInSeries(listRings(shape), async (ring, ringIndex) => {
+        const rows = await mapPoints(ring, (_point, pointIndex) =>
+          formatRow(ring, polygonIndex, ringIndex, pointIndex),
+        );
+        return rows.join(LINE_BREAK);
+      }),
+    );
   }
 
-  const rows = await mapInSeries(features, (feature) => {
-    const attributes = createAttributes(feature, options.localizer);
-    return mapInSeries(feature.shapes, (shape, polygonIndex) =>
-      mapInSeries(listRings(shape), async (ring, ringIndex) =>
-        (await serializeRing(feature, ring, { polygonIndex, ringIndex }, attributes)).join(LINE_BREAK),
-      ),
-    );
-  });
+  const ringTexts = (await mapInSeries(features, serializeFeature)).flat(2);
   const header = [...VERTEX_COLUMNS, ...coordinateColumns.names, ...EDGE_COLUMNS, ...ATTRIBUTE_COLUMNS].join(",");
-  return BYTE_ORDER_MARK + [header, ...rows.flat(2), ""].join(LINE_BREAK);
+  return BYTE_ORDER_MARK + [header, ...ringTexts, ""].join(LINE_BREAK);
 }

@@ -14,7 +14,7 @@ function formatGeometry(type, parts) {
 
 /** Resolves with an RFC 7946 FeatureCollection. `options` is `{ localizer, signal, onProgress }`. */
 export async function serializeGeoJson(measurements, options = {}) {
-  const { features, mapPoints } = await startExportTask(measurements, options);
+  const { features, mapPoints, passCheckpoint } = await startExportTask(measurements, options);
   const serializePath = async (points) => formatArray(await mapPoints(points, formatPosition));
   const serializePolygon = async (rings) => formatArray(await mapInSeries(rings, serializePath));
 
@@ -22,7 +22,7 @@ export async function serializeGeoJson(measurements, options = {}) {
     const properties = {
       name: feature.name,
       description: feature.note || undefined,
-      ...createAttributes(feature, options.localizer),
+      ...(await createAttributes(feature, options.localizer, passCheckpoint)),
     };
     const geometry =
       feature.kind === "line"

@@ -42,7 +42,7 @@ function formatExtendedData(attributes) {
 
 /** Resolves with a KML 2.2 document. `options` is `{ title, localizer, signal, onProgress }`. */
 export async function serializeKml(measurements, options = {}) {
-  const { features, mapPoints } = await startExportTask(measurements, options);
+  const { features, mapPoints, passCheckpoint } = await startExportTask(measurements, options);
 
   async function serializeCoordinates(points) {
     return `<coordinates>${(await mapPoints(points, formatTuple)).join(" ")}</coordinates>`;
@@ -68,7 +68,7 @@ export async function serializeKml(measurements, options = {}) {
     return [
       `<Placemark>${createTextElement("name", feature.name)}${formatDescription(feature.note)}`,
       `<styleUrl>#${getStyleId(feature)}</styleUrl>`,
-      formatExtendedData(createAttributes(feature, options.localizer)),
+      formatExtendedData(await createAttributes(feature, options.localizer, passCheckpoint)),
       geometries.length === 1 ? geometries[0] : `<MultiGeometry>${geometries.join("")}</MultiGeometry>`,
       "</Placemark>",
     ].join("\n");

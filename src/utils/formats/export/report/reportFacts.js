@@ -1,7 +1,6 @@
 // The facts of the title block under a map, as lists of `{ label, value, remarks? }`.
 import { sumBy } from "es-toolkit";
 import { computeSlopedArea, convertPitchToRise } from "../../../geometry/roofPitch";
-import { computeExcludedArea } from "../attributes";
 
 function listAreaFigures(label, areaM2, localizer) {
   const { t, formatArea, formatCompoundArea, formatUnitDefinition, getAreaUnitSymbol } = localizer;
@@ -28,10 +27,9 @@ export function listMeasurementFigures({ kind, points, holes, areaM2, perimeterM
   ];
 }
 
-export function listMeasurementDetails(measurement, localizer) {
+export function listMeasurementDetails(measurement, excludedAreaM2, localizer) {
   const { kind, holes, areaM2, roofPitchDeg, accuracyM, source, updatedAt } = measurement;
   const { t, formatArea, formatDate, formatEdgeLength, formatNumber } = localizer;
-  const excludedAreaM2 = computeExcludedArea(holes);
   const hasPitch = kind === "area" && roofPitchDeg !== null;
   return [
     holes.length > 0 && { label: t("report.grossArea"), value: formatArea(areaM2 + excludedAreaM2) },

@@ -1,4 +1,5 @@
 import { mapInSeries } from "../../../mapInSeries";
+import { measureExcludedArea } from "../attributes";
 import { startExportTask } from "../exportTask";
 import { renderCaption, renderHeading, renderNote, renderPhotos, renderPlan, renderText } from "./reportBlocks";
 import { listMeasurementDetails, listMeasurementFigures, listTotalFigures } from "./reportFacts";
@@ -17,7 +18,7 @@ export async function renderReportHtml({ title, createdAt, overviewPicture, sect
   const { localizer, coordFormat } = options;
   const { t, formatDate, formatDateTime, language } = localizer;
   const measurements = sections.map(({ measurement }) => measurement);
-  const { mapPoints } = await startExportTask(measurements, options);
+  const { mapPoints, passCheckpoint } = await startExportTask(measurements, options);
   const tables = createReportTables({ localizer, coordFormat, mapPoints });
   const masthead = { reportTitle: t("report.title"), date: formatDate(createdAt) };
   const finePrint = t("report.finePrint");
@@ -38,13 +39,15 @@ export async function renderReportHtml({ title, createdAt, overviewPicture, sect
   async function renderMeasurementSheet({ measurement, folderPath, picture, photos }, index) {
     const sheetTitle = overviewPicture ? `${index + 1}. ${measurement.name}` : measurement.name;
     const figures = listMeasurementFigures(measurement, localizer);
+    const excludedAreaM2 = await measureExcludedArea(measurement.holes, passCheckpoint);
+    const details = listMeasurementDetails(measurement, excludedAreaM2, localizer);
     const captionedPhotos = photos.map(({ dataUri, takenAt }) => ({
       dataUri,
       caption: dataUri ? formatDateTime(takenAt) : t("report.photoMissing"),
     }));
     return [
       renderHeading({ ...masthead, title: sheetTitle, subtitle: folderPath }),
-      renderPlan({ picture, figures, details: listMeasurementDetails(measurement, localizer), finePrint }),
+      renderPlan({ picture, figures, details, finePrint }),
       renderNote(t("report.notes"), measurement.note),
       await tables.renderVertexTables(measurement),
       await tables.renderSplitTables(measurement),
