@@ -155,7 +155,8 @@ test("keeps markup in a name and a note as text", async () => {
   );
 
   expect(listElements("script")).toEqual([]);
-  expect([...listTexts("h1"), ...listTexts("p")].filter((content) => content === text)).toHaveLength(2);
+  expect(listTexts("h1")).toEqual([text]);
+  expect(listElements("p").find((element) => element.getAttribute("class") === "note").textContent).toBe(text);
 });
 
 test("inlines photos, reports one whose file is missing, and deletes the reduced copies", async () => {
