@@ -50,14 +50,19 @@ export function createTileStore({ services, overlays, localizer }) {
       return (canDownload ? offlineRegions.resumeDownloads() : offlineRegions.pauseDownloads()).catch(noop);
     }
 
+    const readIsOnline = () => platform.network.getIsOnline().catch(() => true);
+
+    function updateConnectivity(isOnline) {
+      if (isOnline !== get().isOnline) {
+        set({ isOnline, sourceErrorCodes: {} });
+      }
+      synchronizeDownloads();
+    }
+
+    // A suspended app can miss a change of connectivity.
     function subscribeToDevice() {
-      platform.network.subscribeToConnectivity((isOnline) => {
-        if (isOnline !== get().isOnline) {
-          set({ isOnline, sourceErrorCodes: {} });
-          synchronizeDownloads();
-        }
-      });
-      platform.device.subscribeToAppState((isForeground) => isForeground && synchronizeDownloads());
+      platform.network.subscribeToConnectivity(updateConnectivity);
+      platform.device.subscribeToAppState((isForeground) => isForeground && readIsOnline().then(updateConnectivity));
       isSubscribed = true;
     }
 
@@ -86,10 +91,7 @@ export function createTileStore({ services, overlays, localizer }) {
         if (!isSubscribed) {
           subscribeToDevice();
         }
-        const [isOnline] = await Promise.all([
-          platform.network.getIsOnline().catch(() => true),
-          tiles.storage.prepareDirectory().catch(noop),
-        ]);
+        const [isOnline] = await Promise.all([readIsOnline(), tiles.storage.prepareDirectory().catch(noop)]);
         set({ isOnline });
         await loadStoredData().catch(noop);
       },

@@ -103,6 +103,11 @@ test("new region", async ({ page }) => {
   const { width, height } = await radiusSlider.boundingBox();
   await radiusSlider.click({ position: { x: width - 4, y: height / 2 } });
   await captureScreen(page, "new-region-too-large");
+
+  await pressByKey(page, "newRegion.changeSource", {
+    values: { name: await translate(page, "mapStyles.names.highDetail") },
+  });
+  await captureScreen(page, "new-region-source");
 });
 
 test("offline maps", async ({ page }) => {
@@ -124,5 +129,6 @@ test("offline maps", async ({ page }) => {
 
   await updateSettings(page, { mapStyle: "highDetail" });
   await showCamera(page, { center: { lat: 46, lng: -98 }, zoom: 16 });
+  await expect(page.getByText("Preview imagery")).toBeHidden();
   await captureScreen(page, "map-offline-grey");
 });
