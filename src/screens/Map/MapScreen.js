@@ -33,10 +33,13 @@ export function MapScreen() {
   const [viewport, setViewport] = useState(null);
   const [panelHeight, setPanelHeight] = useState(INITIAL_PANEL_HEIGHT);
   const [statusHeight, setStatusHeight] = useState(0);
+  const [cardHeight, setCardHeight] = useState(0);
   const { mode, isWalking } = useInputMode();
   const hasSelection = useDraft((state) => state.selection !== null);
   const savedPlots = useSavedPlots(viewport);
-  const commands = useMapCommands(mapRef, savedPlots.findSnap);
+  const cardOffset = Math.max(ATTRIBUTION_HEIGHT, statusHeight + CARD_GAP);
+  const coveredHeight = cardHeight > 0 ? cardOffset + cardHeight : 0;
+  const commands = useMapCommands(mapRef, { findSnap: savedPlots.findSnap, coveredHeight });
   const editOpening = useRouteParams(commands, viewport !== null);
   useRecoveredPhotoRedirect();
 
@@ -82,7 +85,8 @@ export function MapScreen() {
       <View
         pointerEvents="box-none"
         className="absolute left-3 right-3 items-center"
-        style={{ bottom: padding.bottom + Math.max(ATTRIBUTION_HEIGHT, statusHeight + CARD_GAP) }}
+        style={{ bottom: padding.bottom + cardOffset }}
+        onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
       >
         <View pointerEvents="box-none" className="w-full max-w-content">
           {card}

@@ -1,7 +1,7 @@
 import { useOverlays } from "../../components/overlays/useOverlays";
 import { usePlatform, useStores } from "../../state/AppContext";
 import { getActiveRing, getRing } from "../../utils/draftEdits";
-import { createScreenProjection, fitCameraToBounds } from "../../utils/geometry/viewport";
+import { createScreenProjection, fitCameraToBounds, getScreenCenter } from "../../utils/geometry/viewport";
 import { CoordinateEntrySheet } from "./coordinateEntry/CoordinateEntrySheet";
 import { useInputMode } from "./useInputMode";
 
@@ -14,8 +14,11 @@ const REVEAL_MARGIN = 40;
 export const MIN_WORKING_ZOOM = 13;
 const WORKING_ZOOM = 18;
 
-/** Returns the screen's operations that involve both the camera and the draft. */
-export function useMapCommands(mapRef, findSnap) {
+/**
+ * Returns the screen's operations that involve both the camera and the draft. A card hides the lowest
+ * `coveredHeight` points of the padded map.
+ */
+export function useMapCommands(mapRef, { findSnap, coveredHeight }) {
   const { haptics } = usePlatform();
   const { draft } = useStores();
   const { openOverlay } = useOverlays();
@@ -24,17 +27,21 @@ export function useMapCommands(mapRef, findSnap) {
   const getViewport = () => mapRef.current.getViewport();
   const moveCamera = (camera) => mapRef.current?.moveCamera(camera);
 
-  /** Moves the camera only when `point` is out of sight, close to the view's edge, or seen from too far. */
-  function revealPoint(point) {
+  /** Centers `point` in the uncovered part of the map, when it is near that part's edge or seen from too far. */
+  function revealPoint(point, { minZoom = MIN_WORKING_ZOOM } = {}) {
     if (!mapRef.current) {
       return;
     }
     const viewport = getViewport();
-    const { width, height, padding, zoom } = viewport;
+    const { width, height, padding } = viewport;
+    const freeHeight = height - padding.top - padding.bottom - coveredHeight;
     const { x, y } = createScreenProjection(viewport).project(point);
-    const edgeDistance = Math.min(x, width - x, y - padding.top, height - padding.bottom - y);
-    if (edgeDistance < REVEAL_MARGIN || zoom < MIN_WORKING_ZOOM) {
-      moveCamera({ center: { lat: point.lat, lng: point.lng }, zoom: zoom < MIN_WORKING_ZOOM ? WORKING_ZOOM : zoom });
+    const edgeDistance = Math.min(x, width - x, y - padding.top, padding.top + freeHeight - y);
+    const zoom = viewport.zoom < minZoom ? Math.max(minZoom, WORKING_ZOOM) : viewport.zoom;
+    if (edgeDistance < Math.min(REVEAL_MARGIN, freeHeight / 4) || zoom !== viewport.zoom) {
+      const { unproject } = createScreenProjection({ ...viewport, center: point, zoom });
+      const screenCenter = getScreenCenter(viewport);
+      moveCamera({ center: unproject({ x: screenCenter.x, y: screenCenter.y + coveredHeight / 2 }), zoom });
     }
   }
 
