@@ -16,7 +16,7 @@ test("acceptance 10: a downloaded region displays in airplane mode, and a plot o
   fireEvent(await screen.findByLabelText("Radius"), "valueChange", 2);
   fireEvent(screen.getByLabelText("Zoom from"), "valueChange", 15);
   fireEvent(screen.getByLabelText("Zoom to"), "valueChange", 17);
-  await screen.findByText(/^About /);
+  await screen.findByText(/^~.* MB$/);
   await pressControl("Download");
   await pressControl("Start download");
   await screen.findByText("Ready offline");

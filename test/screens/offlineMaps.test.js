@@ -19,7 +19,7 @@ const createPlatform = (respond = respondWithTile) => createPremiumPlatform({ ne
 async function openNewRegion(platform = createPlatform()) {
   const app = await renderMap([], platform);
   await app.navigate("NewRegion");
-  await screen.findByText(/^About /);
+  await screen.findByText(/^~.* MB$/);
   return app;
 }
 

@@ -46,8 +46,11 @@ function DownloadBadge() {
   );
 }
 
-/** Says what the map is showing and what failed, above the credit for its tiles. It takes no touches from the map. */
-export function MapStatusOverlay({ status: { attribution, notice, failedLayerNames }, padding }) {
+/**
+ * Says what the map is showing and what failed, above the credit for its tiles. It takes no touches from the map.
+ * `onHeightChange` receives how far it reaches above the bottom padding.
+ */
+export function MapStatusOverlay({ status: { attribution, notice, failedLayerNames }, padding, onHeightChange }) {
   const { t } = useLocalizer();
   return (
     <View
@@ -58,6 +61,7 @@ export function MapStatusOverlay({ status: { attribution, notice, failedLayerNam
         right: padding.right + 12,
         bottom: padding.bottom + BOTTOM_CLEARANCE,
       }}
+      onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height + BOTTOM_CLEARANCE)}
     >
       <DownloadBadge />
       {failedLayerNames.length > 0 && (

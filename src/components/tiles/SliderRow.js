@@ -7,7 +7,7 @@ import { AppText } from "../AppText";
 export function SliderRow({ label, valueText, value, min, max, isDisabled, onChange }) {
   return (
     <View className="flex-row items-center gap-2">
-      <AppText variant="label" className="w-[28%] text-secondary-on-glass">
+      <AppText variant="label" className="min-w-[28%] max-w-[50%] text-secondary-on-glass">
         {label}
       </AppText>
       <Slider
@@ -25,7 +25,7 @@ export function SliderRow({ label, valueText, value, min, max, isDisabled, onCha
         thumbTintColor={isDisabled ? COLORS.disabled : COLORS.accent}
         onValueChange={onChange}
       />
-      <AppText isTabular className="min-w-16 text-right font-bold">
+      <AppText isTabular className="min-w-14 text-right font-bold">
         {valueText}
       </AppText>
     </View>

@@ -121,7 +121,7 @@ export function RegionCard({ region, onOpen }) {
             {statusText}
           </AppText>
           {bytes > 0 && (
-            <AppText variant="label" isTabular className="text-secondary">
+            <AppText variant="label" isTabular className="shrink-0 text-secondary">
               {formatBytes(bytes)}
             </AppText>
           )}

@@ -29,7 +29,7 @@ export function RegionControls({ region, estimate, onChange, onChooseSource, onD
           </View>
           <Chip
             isSelected
-            className="max-w-[48%]"
+            className="max-w-[56%]"
             label={sourceName}
             aria-label={t("newRegion.changeSource", { name: sourceName })}
             trailingIcon="chevron-down"
