@@ -22,7 +22,7 @@ test.each([
   fireEvent.changeText(await screen.findByLabelText("Cell size"), "50");
   fireEvent.changeText(screen.getByLabelText("Rotation"), "0");
 
-  expect(await screen.findByText("4 cells · 4 whole")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("4 cells, 4 whole")).toBeOnTheScreen();
   expect(screen.getAllByRole("button", { name: /^Cell \d, Whole, 2,500 m²$/ })).toHaveLength(4);
 
   await pressControl("Save grid");

@@ -47,7 +47,7 @@ test("aligns the grid with the longest side", async () => {
   await pressControl("Align to longest side");
 
   expect(screen.getByLabelText("Rotation")).toHaveDisplayValue("30");
-  expect(await screen.findByText("6 cells · 6 whole")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("6 cells, 6 whole")).toBeOnTheScreen();
 });
 
 test("too many cells offers a size that fits", async () => {
@@ -58,7 +58,7 @@ test("too many cells offers a size that fits", async () => {
 
   await pressControl("Use 250 m cells");
 
-  expect(await screen.findByText("1,600 cells · 1,600 whole")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("1,600 cells, 1,600 whole")).toBeOnTheScreen();
 });
 
 test("an invalid number shows its error and hides the previous result", async () => {

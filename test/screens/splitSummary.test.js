@@ -61,7 +61,7 @@ test("after the shape changes, the cells are gone and the settings are offered a
   await screen.findByText("The shape has changed since it was split.");
   expect(screen.queryByRole("button", { name: /^Cell 1,/ })).toBeNull();
   await pressControl("Split again");
-  expect(await screen.findByText("9 cells · 9 whole")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("9 cells, 9 whole")).toBeOnTheScreen();
 });
 
 test("removes the split after a confirmation", async () => {

@@ -42,6 +42,8 @@ test("grid", async ({ page }) => {
   // The browser has no keyboard, so the window shrinks by a keyboard's height instead.
   await page.setViewportSize({ width, height: Math.round(height * 0.58) });
   await captureScreen(page, "split-above-keyboard");
+  await fillByKey(page, "split.grid.cellSize", "1");
+  await captureScreen(page, "split-error-above-keyboard");
   await page.setViewportSize({ width, height });
 
   await fillByKey(page, "split.grid.cellSize", "100");

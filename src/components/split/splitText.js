@@ -15,11 +15,11 @@ export function describeCell({ kind, parameters }, cell, { t }) {
   return pieceCount > 1 ? `${percentage} · ${t("split.shares.pieceCount", { count: pieceCount })}` : percentage;
 }
 
-/** Returns "15 cells · 6 whole" or "3 shares". */
-export function describeCellCount({ kind, parameters, cells }, { t }) {
+/** Returns ["15 cells", "6 whole"] or ["3 shares"]. */
+export function listCellCounts({ kind, parameters, cells }, { t }) {
   if (kind === "shares") {
-    return t("split.shares.count", { count: cells.length });
+    return [t("split.shares.count", { count: cells.length })];
   }
   const wholeCount = cells.filter((cell) => isWholeCell(cell, parameters.cellSizeM)).length;
-  return `${t("split.grid.count", { count: cells.length })} · ${t("split.grid.wholeCount", { count: wholeCount })}`;
+  return [t("split.grid.count", { count: cells.length }), t("split.grid.wholeCount", { count: wholeCount })];
 }

@@ -8,7 +8,7 @@ import { RowGroup } from "../../components/RowGroup";
 import { Section } from "../../components/Section";
 import { CellRow } from "../../components/split/CellRow";
 import { CutRow } from "../../components/split/CutRow";
-import { describeCellCount } from "../../components/split/splitText";
+import { listCellCounts } from "../../components/split/splitText";
 import { useCellMeasurementPrompt } from "../../components/split/useCellMeasurementPrompt";
 import { useSplitStatus } from "../../components/split/useSplitStatus";
 import { useLocalizer, useServices } from "../../state/AppContext";
@@ -31,7 +31,7 @@ function SplitRows({ measurement, split, onOpen }) {
       <OptionRow
         icon={split.kind === "grid" ? "grid-outline" : "pie-chart-outline"}
         tint="violet"
-        title={describeCellCount(split, localizer)}
+        title={listCellCounts(split, localizer).join(" · ")}
         subtitle={describeParameters(split, localizer)}
         onPress={() => onOpen()}
       />

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { useOverlays } from "../../components/overlays/useOverlays";
-import { describeCellCount } from "../../components/split/splitText";
+import { listCellCounts } from "../../components/split/splitText";
 import { useLocalizer } from "../../state/AppContext";
 import { ANGLE_FRACTION_DIGITS, computeAlignedRotation } from "../../utils/geometry/split/alignment";
 import { NumberField } from "./NumberField";
@@ -11,6 +11,7 @@ export function GridFields({ shape, split, form, errors, updateForm }) {
   const localizer = useLocalizer();
   const { showError } = useOverlays();
   const { t, formatNumberInput, getLengthUnitSymbol } = localizer;
+  const counts = split ? listCellCounts(split, localizer) : [];
 
   function alignGrid() {
     try {
@@ -39,9 +40,12 @@ export function GridFields({ shape, split, form, errors, updateForm }) {
         />
       </View>
       <View className="flex-row items-center justify-between gap-2">
-        <AppText variant="label" aria-live="polite" className="shrink pl-1 text-secondary-on-glass">
-          {split && describeCellCount(split, localizer)}
-        </AppText>
+        <View accessible aria-live="polite" aria-label={counts.join(", ")} className="max-w-[50%] pl-1">
+          <AppText className="font-bold leading-[1.125rem]">{counts[0]}</AppText>
+          <AppText variant="caption" className="leading-[1rem] text-secondary-on-glass">
+            {counts[1]}
+          </AppText>
+        </View>
         <Button variant="plain" className="shrink px-1 py-0" label={t("split.grid.align")} onPress={alignGrid} />
       </View>
     </View>

@@ -1,10 +1,12 @@
 import { isEqual, round } from "es-toolkit";
 import { useState } from "react";
 import { View } from "react-native";
+import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
-import { Notice } from "../../components/Notice";
+import { OptionRow } from "../../components/OptionRow";
 import { Sheet } from "../../components/overlays/Sheet";
+import { RowGroup } from "../../components/RowGroup";
 import { useLocalizer } from "../../state/AppContext";
 import {
   computeRemainingPercentage,
@@ -30,21 +32,17 @@ export function PercentagesSheet({ initialPercentages, areaM2, onClose }) {
   const getShareName = (index) => t("split.shareName", { number: String(index + 1) });
   const formatShareArea = (percentage) => formatArea((areaM2 * percentage) / 100);
 
-  const remainderMessage = hasRemainder
-    ? t("split.percentages.remainder", {
-        name: getShareName(texts.length),
-        value: remainder,
-        area: formatShareArea(remainder),
-      })
-    : t("split.percentages.noRemainder", { name: getShareName(texts.length), value: 100 - remainder });
-
   return (
     <Sheet
       title={t("split.shares.percentages")}
       hasUnsavedInput={!isEqual(texts, initialTexts)}
       footer={
         <>
-          <Notice tone={hasRemainder ? "info" : "warning"} message={remainderMessage} />
+          {!hasRemainder && (
+            <AppText variant="caption" aria-live="polite" className="pt-1 text-danger-strong">
+              {t("split.percentages.noRemainder", { value: 100 - remainder })}
+            </AppText>
+          )}
           <Button label={t("common.done")} isDisabled={!isValid} onPress={() => onClose([...percentages, remainder])} />
         </>
       }
@@ -72,6 +70,13 @@ export function PercentagesSheet({ initialPercentages, areaM2, onClose }) {
           )}
         </View>
       ))}
+      <RowGroup>
+        <OptionRow
+          title={getShareName(texts.length)}
+          subtitle={t("split.percentages.remainder", { area: formatShareArea(Math.max(0, remainder)) })}
+          value={t("split.shares.percentage", { value: Math.max(0, remainder) })}
+        />
+      </RowGroup>
       {texts.length + 1 < SHARE_COUNT_RANGE.max && (
         <Button
           variant="tinted"

@@ -21,6 +21,9 @@ const PANEL_MARGIN = 10;
 // Below this height, on a small phone or above the keyboard, the panel shows the fields or the list but not both.
 const MIN_REGULAR_HEIGHT = 700;
 
+// Below this height, above a small phone's keyboard, the choice between grid and shares gives way to the fields.
+const MIN_KIND_CONTROL_HEIGHT = 400;
+
 /** Keeps one object for as long as the shape is the same, since results are cached by its identity. */
 function useStableShape({ color, points, holes }) {
   const [shape, setShape] = useState({ kind: "area", color, points, holes });
@@ -39,11 +42,10 @@ export function SplitEditor({ measurement, status, initialSelectedIndex, opensLi
   const saving = useSplitSaving(measurement, { savedSplit: status.split, isEdited: formState.isEdited });
   const { split, error } = preview;
 
-  const [screenHeight, setScreenHeight] = useState(0);
-  const [availableHeight, setAvailableHeight] = useState(0);
+  const [screenHeight, setScreenHeight] = useState(MIN_REGULAR_HEIGHT);
+  const [availableHeight, setAvailableHeight] = useState(MIN_REGULAR_HEIGHT);
   const [panelHeight, setPanelHeight] = useState(0);
-  const isCompact = availableHeight > 0 && availableHeight < MIN_REGULAR_HEIGHT;
-  const keyboardHeight = screenHeight - availableHeight;
+  const keyboardHeight = Math.max(0, screenHeight - availableHeight);
   const bottomMargin = keyboardHeight > insets.bottom ? PANEL_MARGIN : Math.max(insets.bottom, PANEL_MARGIN);
 
   // A selection belongs to one result, and ends with it.
@@ -56,7 +58,7 @@ export function SplitEditor({ measurement, status, initialSelectedIndex, opensLi
     Keyboard.dismiss();
     const cell = split && findCellAt(split.cells, point);
     selectCell(cell?.index ?? null);
-    if (cell && screenHeight > 0 && screenHeight < MIN_REGULAR_HEIGHT) {
+    if (cell && screenHeight < MIN_REGULAR_HEIGHT) {
       setIsListExpanded(true);
     }
   }
@@ -103,7 +105,8 @@ export function SplitEditor({ measurement, status, initialSelectedIndex, opensLi
                   preview={preview}
                   saving={saving}
                   selectedIndex={selectedIndex}
-                  isCompact={isCompact}
+                  isCompact={availableHeight < MIN_REGULAR_HEIGHT}
+                  showsKindControl={availableHeight >= MIN_KIND_CONTROL_HEIGHT}
                   isListExpanded={isListExpanded && split !== null}
                   onListExpandedChange={setIsListExpanded}
                   onSelect={selectCell}

@@ -12,8 +12,8 @@ import { createScreenProjection, NO_PADDING } from "../../utils/geometry/viewpor
 
 const MIN_VISIBLE_HEIGHT = 120;
 
-// With less map than this, the plot may lie between the top bar's buttons and the scale bar is left out.
-const MIN_SPACIOUS_HEIGHT = 320;
+// With less map than this, the plot may lie between the top bar's buttons.
+const MIN_SPACIOUS_HEIGHT = 240;
 
 function isPointVisible(point, viewport) {
   const { x, y } = createScreenProjection(viewport).project(point);
@@ -60,7 +60,7 @@ export function SplitMap({ shape, split, selectedIndex, screenHeight, coveredHei
       initialBounds={bounds}
       padding={{ ...NO_PADDING, top, bottom }}
       drawing={drawing}
-      showsScaleBar={isSpacious}
+      showsScaleBar={false}
       renderOverlay={(overlayViewport) => (
         <SplitLabels split={split} viewport={overlayViewport} selectedIndex={selectedIndex} />
       )}

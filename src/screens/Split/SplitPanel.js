@@ -14,6 +14,16 @@ const KIND_ICONS = { grid: "grid-outline", shares: "pie-chart-outline" };
 const MIN_LIST_HEIGHT = 3.4 * CELL_ROW_HEIGHT;
 const INITIAL_FIELDS_HEIGHT = 166;
 
+function KindControl({ kind, onChange }) {
+  const { t } = useLocalizer();
+  const options = Object.entries(KIND_ICONS).map(([value, icon]) => ({
+    value,
+    icon,
+    label: t(`split.kinds.${value}`),
+  }));
+  return <SegmentedControl label={t("split.kindLabel")} options={options} value={kind} onChange={onChange} />;
+}
+
 /** The fields above a short list, or the list alone in the height of both, so that the map above does not move. */
 export function SplitPanel({
   measurement,
@@ -23,16 +33,23 @@ export function SplitPanel({
   saving,
   selectedIndex,
   isCompact,
+  showsKindControl,
   isListExpanded,
   onListExpandedChange,
   onSelect,
 }) {
   const { t } = useLocalizer();
   const [fieldsHeight, setFieldsHeight] = useState(INITIAL_FIELDS_HEIGHT);
-  const { form, updateForm } = formState;
+  const { form } = formState;
   const { split, error, isPending, flushPreview } = preview;
   const Fields = form.kind === "grid" ? GridFields : SharesFields;
   const collapsedListHeight = isCompact ? 0 : MIN_LIST_HEIGHT;
+
+  // The fields also show while an expanded list has no result, and must not give way to it in the middle of typing.
+  function updateForm(changes) {
+    formState.updateForm(changes);
+    onListExpandedChange(false);
+  }
 
   function saveCurrentSplit() {
     const currentSplit = flushPreview();
@@ -57,24 +74,17 @@ export function SplitPanel({
             bounces={false}
             onContentSizeChange={(_width, height) => setFieldsHeight(height)}
           >
-            <SegmentedControl
-              label={t("split.kindLabel")}
-              options={Object.entries(KIND_ICONS).map(([value, icon]) => ({
-                value,
-                icon,
-                label: t(`split.kinds.${value}`),
-              }))}
-              value={form.kind}
-              onChange={(kind) => updateForm({ kind })}
-            />
-            <Fields shape={shape} areaM2={measurement.areaM2} split={split} {...formState} />
+            {showsKindControl && <KindControl kind={form.kind} onChange={(kind) => updateForm({ kind })} />}
+            <Fields shape={shape} areaM2={measurement.areaM2} split={split} {...formState} updateForm={updateForm} />
             {isCompact && error && <SplitErrorNotice error={error} updateForm={updateForm} />}
           </ScrollView>
         )}
         {(isListExpanded || !isCompact) && (
           <View className="shrink" style={{ height: collapsedListHeight + (isListExpanded ? fieldsHeight : 0) }}>
             {error ? (
-              <SplitErrorNotice error={error} updateForm={updateForm} />
+              <View className="flex-1 justify-center overflow-hidden rounded-card bg-warning-tint">
+                <SplitErrorNotice error={error} updateForm={updateForm} />
+              </View>
             ) : (
               <SplitList measurement={measurement} {...preview} selectedIndex={selectedIndex} onSelect={onSelect} />
             )}

@@ -1,7 +1,9 @@
+import { clamp, round } from "es-toolkit";
 import { applyOpacity, COLORS, MAP_OUTLINE } from "../../theme";
 import { createDisplayRings } from "../displayRings";
 import { DRAWING_Z_INDEX, EMPTY_DRAWING } from "../mapDrawing";
 import { reduceShapeToViewport } from "../reduceShape";
+import { computeMetersPerPoint } from "../viewport";
 
 // Vertices within about a centimetre are one node.
 const NODES_PER_DEGREE = 1e7;
@@ -9,7 +11,11 @@ const NODES_PER_DEGREE = 1e7;
 // Below the plot, so that its outline covers the cell edges that run along it.
 const CASING_Z_INDEX = DRAWING_Z_INDEX.plot - 2;
 
-const LINE_WIDTHS = { grid: 1.5, shares: 2.5 };
+const CUT_WIDTH = 2.5;
+const MIN_GRID_LINE_WIDTH = 0.4;
+const MAX_GRID_LINE_WIDTH = 1.5;
+const GRID_LINE_WIDTH_PER_CELL_SIZE = 0.08;
+const CASING_WIDTH_RATIO = 1.6;
 
 // The paths of a full grid stay below this. Those of a large imported outline are thinned to it.
 const MAX_DRAWN_VERTEX_COUNT = 20_000;
@@ -61,10 +67,16 @@ function traceCellEdges(cells) {
   return buildEdgeGraph(rings).flatMap((node) => (node.neighbors.size > 0 ? [traceComponent(node)] : []));
 }
 
-/**
- * Returns the lines between the cells of `split`, which may be null. Merge it with the plot's drawing. With `viewport`,
- * detail that it cannot show is left out of very long lines.
- */
+/** The lines of a fine grid get thinner, so that the land stays visible between them. */
+function computeLineWidth({ kind, parameters }, viewport) {
+  if (kind === "shares") {
+    return CUT_WIDTH;
+  }
+  const cellSize = parameters.cellSizeM / computeMetersPerPoint(viewport);
+  return round(clamp(cellSize * GRID_LINE_WIDTH_PER_CELL_SIZE, MIN_GRID_LINE_WIDTH, MAX_GRID_LINE_WIDTH), 1);
+}
+
+/** Returns the lines between the cells of `split`, which may be null. Merge it with the plot's drawing. */
 export function createSplitDrawing(split, viewport) {
   if (!split) {
     return EMPTY_DRAWING;
@@ -72,14 +84,15 @@ export function createSplitDrawing(split, viewport) {
   if (!pathCache.has(split)) {
     pathCache.set(split, traceCellEdges(split.cells));
   }
-  const paths = pathCache.get(split);
-  const drawnPaths = viewport
-    ? createDisplayRings(paths, viewport, MAX_DRAWN_VERTEX_COUNT).map(({ points }) => points)
-    : paths;
-  const strokeWidth = LINE_WIDTHS[split.kind];
-  const casing = { strokeColor: MAP_OUTLINE.casingColor, strokeWidth: strokeWidth + 1, zIndex: CASING_Z_INDEX };
+  const paths = createDisplayRings(pathCache.get(split), viewport, MAX_DRAWN_VERTEX_COUNT);
+  const strokeWidth = computeLineWidth(split, viewport);
+  const casing = {
+    strokeColor: MAP_OUTLINE.casingColor,
+    strokeWidth: strokeWidth * CASING_WIDTH_RATIO,
+    zIndex: CASING_Z_INDEX,
+  };
   const line = { strokeColor: COLORS.white, strokeWidth, zIndex: CASING_Z_INDEX + 1 };
-  const polylines = drawnPaths.flatMap((points, index) => [
+  const polylines = paths.flatMap(({ points }, index) => [
     { key: `split-casing-${index}`, points, ...casing },
     { key: `split-line-${index}`, points, ...line },
   ]);

@@ -17,7 +17,7 @@ const listLabelTexts = (split, selectedIndex) =>
   layOutSplitLabels(split, VIEWPORT, selectedIndex).map(({ text }) => text);
 
 test("draws a grid of 1,600 cells as one line over one casing, which runs along each edge twice", () => {
-  const { polylines } = createSplitDrawing(createGrid(SQUARE, 2.5));
+  const { polylines } = createSplitDrawing(createGrid(SQUARE, 2.5), VIEWPORT);
 
   expect(polylines).toHaveLength(2);
   expect(measureShape({ kind: "line", points: polylines[1].points }).perimeterM).toBeCloseTo(2 * 82 * 100, 1);
