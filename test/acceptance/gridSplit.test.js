@@ -13,7 +13,6 @@ test.each([
   const { id: measurementId } = await services.library.createMeasurement({
     name: "Square",
     points: createSquare(100, center),
-    defaultNames: { project: "My Project", folder: "General" },
   });
   await act(async () => stores.settings.getState().updateSettings({ areaUnit: "m2" }));
   await navigate("Detail", { measurementId });

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { isPointInRing } from "../../src/utils/geometry/ring";
 import { createRectangle } from "../support/concaveShapes";
+import { typeText } from "../support/library";
 import { findMap, pressControl, tapMap } from "../support/renderApp";
 import { createSquare, offsetPoint, SQUARE_100_M } from "../support/shapes";
-import { openSplitScreen, typeIntoField } from "../support/splitScreen";
+import { openSplitScreen } from "../support/splitScreen";
 
 const savedSettings = { kind: "grid", parameters: { cellSizeM: 50, rotationDeg: 0 } };
 
@@ -42,7 +43,7 @@ test("on a small phone, tapping a cell replaces the fields with the list", async
 
 test("aligns the grid with the longest side", async () => {
   await openSplitScreen({ points: createRectangle(40, 60, { bearingDeg: 30 }) });
-  await typeIntoField("Cell size", "20");
+  await typeText("Cell size", "20");
 
   await pressControl("Align to longest side");
 
@@ -52,7 +53,7 @@ test("aligns the grid with the longest side", async () => {
 
 test("too many cells offers a size that fits", async () => {
   await openSplitScreen({ points: createSquare(10_000) });
-  await typeIntoField("Cell size", "1");
+  await typeText("Cell size", "1");
   await screen.findByText("That makes more than 2,000 cells. Try a bigger cell size.");
   expect(screen.getByRole("button", { name: "Save grid" })).toBeDisabled();
 
@@ -64,7 +65,7 @@ test("too many cells offers a size that fits", async () => {
 test("an invalid number shows its error and hides the previous result", async () => {
   await openSplitScreen({ savedSettings });
 
-  await typeIntoField("Rotation", "360");
+  await typeText("Rotation", "360");
 
   expect(screen.getByText("Enter a number from 0 to 359.")).toBeOnTheScreen();
   expect(screen.queryByTestId("split-list")).toBeNull();
@@ -73,7 +74,7 @@ test("an invalid number shows its error and hides the previous result", async ()
 
 test("Save pressed before the preview has caught up stores the typed size", async () => {
   const { services, measurement } = await openSplitScreen({ savedSettings });
-  await typeIntoField("Cell size", "12,5");
+  await typeText("Cell size", "12,5");
 
   await pressControl("Save grid");
 
@@ -92,7 +93,7 @@ test("crossing edges lead to editing the shape", async () => {
 
 test("leaving with edited settings asks first", async () => {
   const { navigation } = await openSplitScreen({ savedSettings });
-  await typeIntoField("Cell size", "20");
+  await typeText("Cell size", "20");
 
   await act(async () => navigation.goBack());
   expect(navigation.getCurrentRoute().name).toBe("Split");

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
+import { typeText } from "../support/library";
 import { pressControl } from "../support/renderApp";
 import { offsetPoint } from "../support/shapes";
-import { openSplitScreen, typeIntoField } from "../support/splitScreen";
+import { openSplitScreen } from "../support/splitScreen";
 
 const findRow = (name) => screen.findByRole("button", { name });
 
@@ -20,7 +21,7 @@ test("lists equal shares, and each cut's length and ends", async () => {
   const { platform } = await openShares();
   const setText = jest.spyOn(platform.clipboard, "setText");
 
-  await typeIntoField("Number of shares", "4");
+  await typeText("Number of shares", "4");
 
   await findRow("Share 4, 25%, 2,500 m²");
   expect(screen.getAllByText("100.00 m")).toHaveLength(3);
@@ -33,11 +34,11 @@ test("the last share gets what the typed percentages leave", async () => {
   await openShares();
   await chooseMethod(/^By percentage/);
   await pressControl("Add a share");
-  await typeIntoField("Share 1", "70");
-  await typeIntoField("Share 2", "30");
+  await typeText("Share 1", "70");
+  await typeText("Share 2", "30");
   expect(screen.getByRole("button", { name: "Done" })).toBeDisabled();
 
-  await typeIntoField("Share 2", "12,5");
+  await typeText("Share 2", "12,5");
   await pressControl("Done");
 
   expect(await findRow("Share 3, 17.5%, 1,750 m²")).toBeOnTheScreen();
@@ -46,10 +47,10 @@ test("the last share gets what the typed percentages leave", async () => {
 test("cuts off a typed area, and refuses one as large as the plot", async () => {
   const { services, measurement } = await openShares();
   await chooseMethod(/^Cut off an area/);
-  await typeIntoField("Area to cut off", "10001");
+  await typeText("Area to cut off", "10001");
   expect(screen.getByText("Enter an area above 0 and below 10,000 m².")).toBeOnTheScreen();
 
-  await typeIntoField("Area to cut off", "1234");
+  await typeText("Area to cut off", "1234");
   await findRow("Share 1, 12.34%, 1,234 m²");
   await pressControl("Save shares");
 
@@ -59,7 +60,7 @@ test("cuts off a typed area, and refuses one as large as the plot", async () => 
 
 test("starting from the other side turns the bearing by 180°", async () => {
   await openShares();
-  await typeIntoField("Cut bearing", "179,5");
+  await typeText("Cut bearing", "179,5");
 
   await pressControl("Align cuts");
   await pressControl("Start from the other side");

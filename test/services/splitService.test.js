@@ -13,7 +13,6 @@ async function createSplitMeasurement(kind = "grid", parameters = GRID) {
   const measurement = await services.library.createMeasurement({
     name: "North field",
     points: SQUARE_100_M,
-    defaultNames: { project: "My Project", folder: "General" },
   });
   const split = computeSplit(measurement, kind, parameters);
   await services.splits.saveSplit(measurement, split);

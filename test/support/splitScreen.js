@@ -1,17 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 import { computeSplit } from "../../src/utils/geometry/split/computeSplit";
-import { renderApp } from "./renderApp";
-import { SQUARE_100_M } from "./shapes";
+import { renderAppWithPlots } from "./library";
 
 /** Opens a measurement on Detail with areas in m². `input` overrides its fields, and `savedSettings` splits it. */
 export async function openDetailWithSplit({ savedSettings, ...input } = {}) {
-  const app = await renderApp();
-  const measurement = await app.services.library.createMeasurement({
-    name: "North field",
-    points: SQUARE_100_M,
-    defaultNames: { project: "My Project", folder: "General" },
-    ...input,
-  });
+  const { plots, ...app } = await renderAppWithPlots([{ name: "North field", ...input }]);
+  const [measurement] = plots;
   if (savedSettings) {
     const split = computeSplit(measurement, savedSettings.kind, savedSettings.parameters);
     await app.services.splits.saveSplit(measurement, split);
@@ -25,8 +19,4 @@ export async function openSplitScreen(options) {
   const app = await openDetailWithSplit(options);
   await app.navigate("Split", { measurementId: app.measurement.id });
   return app;
-}
-
-export async function typeIntoField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -124,7 +124,7 @@ export function SharesFields({ shape, areaM2, form, errors, updateForm }) {
           onChangeText={(bearing) => updateForm({ bearing })}
         />
       </View>
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 py-0.5">
         <Chip
           isSelected
           className="shrink"

@@ -12,7 +12,7 @@ import { SplitList } from "./SplitList";
 
 const KIND_ICONS = { grid: "grid-outline", shares: "pie-chart-outline" };
 const MIN_LIST_HEIGHT = 3.4 * CELL_ROW_HEIGHT;
-const INITIAL_FIELDS_HEIGHT = 166;
+const INITIAL_FIELDS_HEIGHT = 162;
 
 function KindControl({ kind, onChange }) {
   const { t } = useLocalizer();
