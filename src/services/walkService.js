@@ -1,32 +1,35 @@
+import pLimit from "p-limit";
 import { deleteWalkFixes, insertWalkFix, listWalkFixes } from "../db/walkFixRepository";
 
-/** Stores the fixes of the unfinished walk. */
+/** Stores the fixes of the unfinished walk. Its operations run in the order of their calls. */
 export function createWalkService({ database }) {
+  const enqueue = pLimit(1);
   let unsavedFixes = [];
 
-  return {
-    listFixes: () => listWalkFixes(database),
+  // One transaction takes every fix that waits, including those whose write failed, so the stored track has no hole.
+  async function writeFixes(queue) {
+    const fixes = [...queue];
+    if (fixes.length > 0) {
+      await database.runTransaction(async (transaction) => {
+        for (const fix of fixes) {
+          await insertWalkFix(transaction, fix);
+        }
+      });
+      queue.splice(0, fixes.length);
+    }
+  }
 
-    /** A fix whose write fails is written with the next one, so the stored track has no hole once writes succeed. */
-    async appendFix(fix) {
+  return {
+    listFixes: () => enqueue(listWalkFixes, database),
+
+    appendFix(fix) {
       unsavedFixes.push(fix);
-      let fixes = [];
-      try {
-        await database.runTransaction(async (transaction) => {
-          fixes = unsavedFixes.splice(0);
-          for (const unsavedFix of fixes) {
-            await insertWalkFix(transaction, unsavedFix);
-          }
-        });
-      } catch (error) {
-        unsavedFixes.unshift(...fixes);
-        throw error;
-      }
+      return enqueue(writeFixes, unsavedFixes);
     },
 
-    async deleteFixes() {
-      await database.runTransaction(deleteWalkFixes);
+    deleteFixes() {
       unsavedFixes = [];
+      return enqueue(() => database.runTransaction(deleteWalkFixes));
     },
   };
 }
