@@ -23,10 +23,12 @@ export function createLocationStore({ services }) {
   function endWatch() {
     stopWatch?.();
     stopWatch = null;
+    restartSignalTimer();
     store.setState({ hasSignal: false });
   }
 
   // Android's quick settings switch location off and on with no event, so silence makes the store check the access.
+  // That check also retries a watch that failed to start.
   function restartSignalTimer() {
     clearTimeout(signalTimer);
     if (isWatchNeeded()) {
@@ -46,12 +48,11 @@ export function createLocationStore({ services }) {
   }
 
   function updateWatch() {
-    restartSignalTimer();
-    if (isWatchNeeded() && ["granted", "coarse"].includes(store.getState().access)) {
-      // A watch that fails to start is tried again when the signal timer fires.
-      stopWatch ??= services.location.watchFixes(handleFix, endWatch);
-    } else {
+    if (!isWatchNeeded() || !["granted", "coarse"].includes(store.getState().access)) {
       endWatch();
+    } else if (!stopWatch) {
+      stopWatch = services.location.watchFixes(handleFix, endWatch);
+      restartSignalTimer();
     }
   }
 

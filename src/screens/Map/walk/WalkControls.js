@@ -9,22 +9,32 @@ import { COLORS } from "../../../utils/theme";
 import { useLocationWatch } from "../location/useLocationWatch";
 import { useWalkActions } from "./useWalkActions";
 
-/** Reports the first position, and after it only those being recorded, so that the user can look around the map. */
+const MEASURING_ZOOM = 18;
+
+/**
+ * Reports the first position, and after it only those being measured, so that the user can look around the map.
+ * The first of each recording or corner asks for a close view.
+ */
 function usePositionReports(onPositionChange) {
   const { location, walk } = useStores();
   const { showError } = useOverlays();
-  const reportFix = useEffectEvent(({ lat, lng }) => onPositionChange({ lat, lng }));
+  const reportFix = useEffectEvent(({ lat, lng }, options) => onPositionChange({ lat, lng }, options));
 
   useEffect(() => {
     let hasReported = false;
+    let hasZoomed = false;
     location.getState().requestAccess().catch(showError);
     return walk.subscribe(({ phase, fixStatus, cornerFixes }) => {
       const { fix, hasSignal } = location.getState();
-      const isMeasuring = fixStatus === "accepted" && (phase === "recording" || cornerFixes !== null);
-      if (hasSignal && (!hasReported || isMeasuring)) {
-        hasReported = true;
+      const isMeasuring = phase === "recording" || cornerFixes !== null;
+      hasZoomed &&= isMeasuring;
+      if (hasSignal && isMeasuring && fixStatus === "accepted") {
+        reportFix(fix, hasZoomed ? undefined : { minZoom: MEASURING_ZOOM });
+        hasZoomed = true;
+      } else if (hasSignal && !hasReported) {
         reportFix(fix);
       }
+      hasReported ||= hasSignal;
     });
   }, [location, showError, walk]);
 }

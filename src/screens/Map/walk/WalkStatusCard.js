@@ -8,6 +8,9 @@ import { AccuracyButton } from "./AccuracyButton";
 import { useWalkActions } from "./useWalkActions";
 import { WalkMessage } from "./WalkMessage";
 
+// A straight track encloses a sliver that is only drift.
+const MIN_MEAN_WIDTH_M = 2;
+
 function WalkFigures() {
   const { t, formatArea, formatLength } = useLocalizer();
   const { draft, walk } = useStores();
@@ -20,7 +23,7 @@ function WalkFigures() {
       <AppText variant="row" isTabular className="text-right">
         {t("walk.distance", { distance: formatLength(distanceM) })}
       </AppText>
-      {enclosesArea && areaM2 > 0 && (
+      {enclosesArea && areaM2 > distanceM * MIN_MEAN_WIDTH_M && (
         <AppText variant="caption" isTabular className="text-right text-secondary-on-glass">
           {t("walk.area", { area: formatArea(areaM2) })}
         </AppText>
