@@ -1,5 +1,6 @@
 // Simulated GPS fixes, for the preview's dev panel, the tests and the benchmarks.
 import { createLocalProjection } from "../src/utils/geometry/localProjection";
+import { createRandom } from "./map/farmlandLayout";
 
 const WALKING_SPEED_M_PER_S = 1.3;
 const DRIFT_TIME_CONSTANT_S = 30;
@@ -7,20 +8,9 @@ const JUMP_DISTANCE_M = 50;
 // Phones report the radius that holds 68% of the fixes, which is 1.51 standard deviations of one axis.
 const ACCURACY_PER_DEVIATION = 1.51;
 
-/** Returns a generator of uniform numbers in (0, 1): Mulberry32. */
-export function createRandom(seed) {
-  let state = seed;
-  return function drawUniform() {
-    state = (state + 0x6d2b79f5) | 0;
-    let bits = Math.imul(state ^ (state >>> 15), state | 1);
-    bits ^= bits + Math.imul(bits ^ (bits >>> 7), bits | 61);
-    return (((bits ^ (bits >>> 14)) >>> 0) + 0.5) / 2 ** 32;
-  };
-}
-
 /** Returns a function that gives the next second's error on one axis: a first-order Gauss-Markov process. */
 function createDrift(drawUniform, deviationM) {
-  const drawNormal = () => Math.sqrt(-2 * Math.log(drawUniform())) * Math.cos(2 * Math.PI * drawUniform());
+  const drawNormal = () => Math.sqrt(-2 * Math.log(1 - drawUniform())) * Math.cos(2 * Math.PI * drawUniform());
   const correlation = Math.exp(-1 / DRIFT_TIME_CONSTANT_S);
   let errorM = deviationM * drawNormal();
   return () => (errorM = correlation * errorM + deviationM * Math.sqrt(1 - correlation ** 2) * drawNormal());
@@ -48,7 +38,7 @@ function listSteps(corners) {
  */
 export function simulateWalk(path, { seed, deviationM = 2.1, jumpRate = 0.015, stopDurationS = 60, startTimeMs = 0 }) {
   const { project, unproject } = createLocalProjection(path[0]);
-  const drawUniform = createRandom(seed);
+  const drawUniform = createRandom(seed, 0);
   const steps = listSteps(path.map(project));
   const stopIndex = Math.floor(drawUniform() * steps.length);
   steps.splice(stopIndex, 0, ...Array(stopDurationS).fill(steps[stopIndex]));
