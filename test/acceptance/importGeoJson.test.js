@@ -1,4 +1,3 @@
-import "../support/decodeTextAsOnPhone";
 import { screen } from "@testing-library/react-native";
 import { createPolygonFeature, formatGeoJson } from "../support/importFiles";
 import { pressControl, renderApp } from "../support/renderApp";

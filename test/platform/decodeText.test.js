@@ -1,4 +1,3 @@
-import "../support/decodeTextAsOnPhone";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import { decodeText } from "../../src/utils/formats/decodeText";

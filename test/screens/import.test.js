@@ -1,5 +1,4 @@
-import "../support/decodeTextAsOnPhone";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AppError } from "../../src/utils/AppError";
 import {
   createPolygonFeature,
@@ -67,6 +66,16 @@ test("an import from a folder goes into that folder and returns to it", async ()
     { name: "Map" },
     { name: "Folder", params: { folderId } },
   ]);
+});
+
+test("a double press imports once", async () => {
+  const app = await openImport(VALID_FILE);
+  const button = await screen.findByRole("button", { name: "Import 1 plot" });
+
+  await act(async () => [button, button].forEach((element) => fireEvent.press(element)));
+
+  await screen.findByText("1 plot imported");
+  expect(await app.services.library.listMeasurements({})).toHaveLength(1);
 });
 
 test("a failed save is shown, and the preview stays for another try", async () => {

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useState } from "react";
+import { useQueryClient } from "@tanstack/react-query";
+import { memo } from "react";
 import { FlatList, View } from "react-native";
 import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
@@ -14,6 +15,8 @@ import { useLocalizer, usePlatform, useServices } from "../../state/AppContext";
 import { ImportSummary } from "./ImportSummary";
 import { PlotRow } from "./PlotRow";
 import { SkippedList } from "./SkippedList";
+
+const MUTATION_KEY = ["savePlots"];
 
 const renderPlot = ({ item }) => <PlotRow plot={item} />;
 
@@ -43,17 +46,18 @@ const PreviewList = memo(function PreviewList({ fileName, preview, folderId, onF
 });
 
 /** Shows what a file holds, and stores it once the user confirms. */
-export function ImportPreview({ fileName, preview, initialFolderId, onChooseFile }) {
+export function ImportPreview({ fileName, preview, folderId, onFolderChange, onChooseFile }) {
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const { imports } = useServices();
   const { haptics } = usePlatform();
   const { showToast } = useOverlays();
   const { t } = useLocalizer();
   const defaultNames = useDefaultNames();
-  const [folderId, setFolderId] = useState(initialFolderId ?? null);
   const { plots } = preview;
 
   const saving = useCancellableMutation({
+    mutationKey: MUTATION_KEY,
     mutationFn: imports.savePlots,
     onSuccess(measurements) {
       haptics.playSuccess();
@@ -65,14 +69,17 @@ export function ImportPreview({ fileName, preview, initialFolderId, onChooseFile
   });
   const isSaving = saving.isPending || saving.isSuccess;
 
+  function savePlots() {
+    // The second of a double press can arrive before the button is replaced, and would import everything twice.
+    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) {
+      saving.mutate({ plots, folderId, defaultNames });
+    }
+  }
+
   const footer = isSaving ? (
     <ProgressCard label={t("import.saving")} progress={saving.progress} onCancel={saving.cancel} />
   ) : (
-    <Button
-      icon="download-outline"
-      label={t("import.confirm", { count: plots.length })}
-      onPress={() => saving.mutate({ plots, folderId, defaultNames })}
-    />
+    <Button icon="download-outline" label={t("import.confirm", { count: plots.length })} onPress={savePlots} />
   );
   const actions = (
     <IconButton
@@ -88,7 +95,7 @@ export function ImportPreview({ fileName, preview, initialFolderId, onChooseFile
         fileName={fileName}
         preview={preview}
         folderId={folderId}
-        onFolderChange={setFolderId}
+        onFolderChange={onFolderChange}
         isSaving={isSaving}
       />
     </Screen>

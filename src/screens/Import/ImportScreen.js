@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { ProgressCard } from "../../components/ProgressCard";
@@ -40,6 +40,7 @@ function ImportFailure({ error }) {
 export function ImportScreen({ route }) {
   const { imports } = useServices();
   const { t } = useLocalizer();
+  const [folderId, setFolderId] = useState(route.params?.folderId ?? null);
   const reading = useCancellableMutation({
     mutationFn: imports.previewFile,
     meta: { showsOwnError: true, invalidates: [] },
@@ -58,7 +59,8 @@ export function ImportScreen({ route }) {
       <ImportPreview
         fileName={fileName}
         preview={reading.data}
-        initialFolderId={route.params?.folderId}
+        folderId={folderId}
+        onFolderChange={setFolderId}
         onChooseFile={pickFile}
       />
     );

@@ -6,9 +6,7 @@ import { TapTarget } from "../../components/TapTarget";
 import { useLocalizer } from "../../state/AppContext";
 import { COLORS, SHADOWS } from "../../utils/theme";
 
-// Prices such as "Rp 499.000,00" do not fit half of a small screen at the heading size.
-const MAX_LARGE_PRICE_LENGTH = 8;
-
+/** Takes half of its row, or all of it when its text needs more, as a price such as "Rp 499.000,00" does. */
 export function PlanCard({ product, isSelected, isDisabled, onPress }) {
   const { t } = useLocalizer();
   const { plan, displayPrice } = product;
@@ -21,7 +19,7 @@ export function PlanCard({ product, isSelected, isDisabled, onPress }) {
       aria-checked={isSelected}
       disabled={isDisabled}
       className={mergeClassNames(
-        "min-w-32 flex-1 rounded-card border-2 border-card bg-card px-3.5 py-3",
+        "min-w-[46%] max-w-full grow rounded-card border-2 border-card bg-card px-3.5 py-3",
         isSelected && "border-accent",
       )}
       style={SHADOWS.card}
@@ -34,7 +32,7 @@ export function PlanCard({ product, isSelected, isDisabled, onPress }) {
           color={isSelected ? COLORS.accent : COLORS.secondary}
         />
       </View>
-      <AppText variant={displayPrice.length > MAX_LARGE_PRICE_LENGTH ? "row" : "heading"}>{displayPrice}</AppText>
+      <AppText variant="heading">{displayPrice}</AppText>
       <AppText variant="caption">{summary}</AppText>
     </TapTarget>
   );

@@ -61,7 +61,8 @@ export function PremiumScreen({ navigation }) {
           />
         }
       />
-      <ScrollView contentContainerClassName="grow" bounces={false}>
+      {/* A new plan starts again at the top, where its status is. */}
+      <ScrollView key={plan} contentContainerClassName="grow" bounces={false}>
         <View className="w-full max-w-content self-center px-5 pb-3 pt-5">
           <AppText
             role="heading"

@@ -1,11 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useOverlays } from "../../components/overlays/useOverlays";
 import { useLocalizer, usePlatform, useStores } from "../../state/AppContext";
+
+const MUTATION_KEY = ["storeRequest"];
 
 /** Runs a purchase or a restore. `notice` holds the Notice props of an outcome that leaves the screen open. */
 export function usePurchaseFlow() {
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const { haptics } = usePlatform();
   const { entitlement } = useStores();
   const { showToast } = useOverlays();
@@ -33,10 +36,14 @@ export function usePurchaseFlow() {
   }
 
   const { mutate, data, error, isPending, variables } = useMutation({
+    mutationKey: MUTATION_KEY,
     mutationFn: sendRequest,
     onSuccess: handleOutcome,
     meta: { showsOwnError: true, invalidates: [] },
   });
+
+  // The second of a double press can arrive before the button is disabled.
+  const startRequest = (request) => queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0 && mutate(request);
 
   function createNotice() {
     if (error) {
@@ -46,8 +53,8 @@ export function usePurchaseFlow() {
   }
 
   return {
-    purchaseProduct: (productId) => mutate({ productId }),
-    restorePurchases: () => mutate({}),
+    purchaseProduct: (productId) => startRequest({ productId }),
+    restorePurchases: () => startRequest({}),
     isPurchasing: isPending && variables.productId !== undefined,
     isRestoring: isPending && variables.productId === undefined,
     notice: createNotice(),
