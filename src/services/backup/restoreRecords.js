@@ -21,7 +21,7 @@ async function listLocalRecords(transaction) {
   };
 }
 
-/** The figures follow from the points, also in a file that was edited on a computer. Only imported areas are huge. */
+/** The figures follow from the points, also in a file that was edited on a computer. */
 async function deriveFigures(measurement, passCheckpoint) {
   const isLine = measurement.kind === "line";
   const figures = isLine ? measureShape(measurement) : await measurePolygonInSteps(measurement, passCheckpoint);

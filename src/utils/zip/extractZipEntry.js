@@ -1,19 +1,27 @@
 import { noop } from "es-toolkit";
 import { computeCrc32 } from "./crc32";
-import { allocateSingleEntryZip } from "./zipDirectory";
+import { allocateSingleEntryZip, findDataOffset } from "./zipDirectory";
 import { consumeZipStream, loadJsZip } from "./zipStreams";
 
-const READ_CHUNK_BYTES = 1024 * 1024;
+const READ_CHUNK_BYTES = 128 * 1024;
+const STORED_METHOD = 0;
 
-async function loadZipObject(reader, entry, passCheckpoint) {
-  const zipBytes = allocateSingleEntryZip(entry);
-  for (let offset = 0; offset < entry.length; offset += READ_CHUNK_BYTES) {
-    const length = Math.min(READ_CHUNK_BYTES, entry.length - offset);
-    zipBytes.set(await reader.readBytes(entry.offset + offset, length), offset);
-    await passCheckpoint();
+async function readRange(reader, offset, length, consumeChunk) {
+  for (let chunkOffset = 0; chunkOffset < length; chunkOffset += READ_CHUNK_BYTES) {
+    const chunkLength = Math.min(READ_CHUNK_BYTES, length - chunkOffset);
+    await consumeChunk(await reader.readBytes(offset + chunkOffset, chunkLength), chunkOffset);
   }
-  const zip = await loadJsZip().loadAsync(zipBytes);
-  return Object.values(zip.files)[0];
+}
+
+async function streamContent(reader, entry, consumeChunk) {
+  // Loading an archive makes jszip rewrite every byte of it, which costs more than the CRC-32 without a JIT.
+  if (entry.method === STORED_METHOD) {
+    return readRange(reader, await findDataOffset(reader, entry), entry.size, consumeChunk);
+  }
+  const zipBytes = allocateSingleEntryZip(entry);
+  await readRange(reader, entry.offset, entry.length, (chunk, chunkOffset) => zipBytes.set(chunk, chunkOffset));
+  const [zipObject] = Object.values((await loadJsZip().loadAsync(zipBytes)).files);
+  return consumeZipStream(zipObject.internalStream("uint8array"), consumeChunk);
 }
 
 /**
@@ -21,11 +29,10 @@ async function loadZipObject(reader, entry, passCheckpoint) {
  * `entry.size` and `entry.length` bytes, which the caller limits.
  */
 export async function extractZipEntry(reader, entry, { passCheckpoint, onProgress = noop, isVerified = false }) {
-  const zipObject = await loadZipObject(reader, entry, passCheckpoint);
   const bytes = new Uint8Array(entry.size);
   let byteCount = 0;
   let crc32 = 0;
-  await consumeZipStream(zipObject.internalStream("uint8array"), (chunk) => {
+  await streamContent(reader, entry, (chunk) => {
     // This throws as soon as the content outgrows its declared size.
     bytes.set(chunk, byteCount);
     byteCount += chunk.length;

@@ -3,6 +3,7 @@
 
 import { sortBy } from "es-toolkit";
 
+const LOCAL_HEADER_LENGTH = 30;
 const DIRECTORY_RECORD = { signature: 0x02014b50, length: 46 };
 const END_RECORD = { signature: 0x06054b50, length: 22 };
 const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 };
@@ -85,6 +86,12 @@ export async function readZipDirectory(reader) {
   }
   const entries = sortBy(parseDirectory(await reader.readBytes(offset, length)), ["offset"]);
   return entries.map((entry, index) => ({ ...entry, length: (entries[index + 1]?.offset ?? offset) - entry.offset }));
+}
+
+/** Resolves with the offset of the data of `entry`, after a header whose extra fields may differ from the directory's. */
+export async function findDataOffset(reader, entry) {
+  const header = createView(await reader.readBytes(entry.offset, LOCAL_HEADER_LENGTH));
+  return entry.offset + LOCAL_HEADER_LENGTH + header.getUint16(26, true) + header.getUint16(28, true);
 }
 
 /** Returns an archive of `entry` alone, whose first `entry.length` bytes the caller fills in. */
