@@ -12,7 +12,6 @@ const TRANSPILED_PACKAGES = [
   "flatbush",
   "flatqueue",
   "geodesy",
-  "make-plural",
   "p-limit",
   "react-error-boundary",
   "robust-predicates",

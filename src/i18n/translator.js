@@ -1,6 +1,5 @@
 import { memoize } from "es-toolkit";
-import { I18n, useMakePlural as createPluralizer } from "i18n-js";
-import * as pluralRules from "make-plural/plurals";
+import { I18n } from "i18n-js";
 import { loadTranslations } from "./loadTranslations";
 
 const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/g;
@@ -10,10 +9,14 @@ function interpolateTexts(_i18n, message, { texts }) {
   return message.replace(PLACEHOLDER_PATTERN, (_placeholder, name) => texts[name]);
 }
 
-/** Returns the I18n instance of `language`. Plural rules come from make-plural, because Hermes has no Intl.PluralRules. */
+// i18n-js's default rule, "one" for exactly 1, suits every other language of the app and needs no Intl.PluralRules.
+function selectFrenchPluralForm(_i18n, count) {
+  return [count < 2 ? "one" : "other"];
+}
+
 export const getTranslator = memoize((language) => {
   const i18n = new I18n({ [language]: loadTranslations(language) }, { locale: language, missingBehavior: "error" });
-  i18n.pluralization.register(language, createPluralizer({ pluralizer: pluralRules[language], includeZero: false }));
+  i18n.pluralization.register("fr", selectFrenchPluralForm);
   i18n.interpolate = interpolateTexts;
   return i18n;
 });
