@@ -43,7 +43,7 @@ export function createLibraryStore({ services, storage, queryClient, showError }
         // Orphaned files only take space, so a failure to delete them must not stop the start.
         await photos.deleteOrphanedFiles().catch(noop);
         if (get().pickerMeasurementId) {
-          attachPendingPhotos(get().pickerMeasurementId).catch(showError);
+          attachPendingPhotos(get().pickerMeasurementId).catch(showError).then(photos.deletePickerLeftovers);
         } else {
           await photos.deletePickerLeftovers();
         }

@@ -50,7 +50,7 @@ test("the viewer pages through the photos, deletes them, and closes after the la
 test("Detail reopens with the photo when Android destroyed the app behind the camera", async () => {
   const app = await renderDetail();
   app.platform.photoPicker.takePhoto = () => new Promise(noop);
-  await pressControl("Camera");
+  await act(async () => void app.stores.library.getState().takePhoto(app.measurement.id));
   app.platform.photoPicker.queuePendingPhoto(await createJpegBytes());
 
   await restartApp(app);

@@ -5,7 +5,6 @@ import { renderAppWithPlots, typeText } from "../support/library";
 import { findMap, pressControl, renderApp, tapMap } from "../support/renderApp";
 import { createRing, createSquare, offsetPoint } from "../support/shapes";
 
-const SEARCH_LABEL = "Search names and notes";
 const openDefaultFolder = (app) => app.navigate("Folder", { folderId: DEFAULT_FOLDER_ID });
 const getListedNames = () => screen.getByTestId("library-list").props.data.map(({ name }) => name);
 
@@ -44,7 +43,7 @@ test("a search in a folder can be widened to the whole library", async () => {
   await app.services.library.createMeasurement({ name: "Đồng cỏ", points: createSquare(50), folderId: folder.id });
   await openDefaultFolder(app);
 
-  await typeText(SEARCH_LABEL, "dong co");
+  await typeText("Search", "dong co");
   await screen.findByText("No name or note matches. Try fewer words.");
   await pressControl("Search the whole library");
 
@@ -86,4 +85,17 @@ test("Show on map draws the folder's plots together, and a tap opens one", async
     name: "Detail",
     params: { measurementId: app.plots[1].id },
   });
+});
+
+test("a map of more plots than it can draw shows the nearest, and says so", async () => {
+  const createPlot = (index) => ({ name: `Plot ${index}`, points: createSquare(20, offsetPoint(30 * index, 0)) });
+  const app = await renderAppWithPlots(range(160).map(createPlot));
+  await app.navigate("LibraryMap", { scope: {} });
+  await findMap();
+
+  await screen.findByText("Showing the nearest 150. Zoom in to see the rest.");
+
+  const { polygons } = (await findMap()).props.drawing;
+  const isDrawn = ({ id }) => polygons.some(({ key }) => key.startsWith(id));
+  expect([0, 80, 159].map((index) => isDrawn(app.plots[index]))).toEqual([false, true, false]);
 });

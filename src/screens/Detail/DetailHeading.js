@@ -3,13 +3,20 @@ import { AppText } from "../../components/AppText";
 import { useFolderSummary } from "../../components/library/useFolderSummary";
 import { useLocalizer } from "../../state/AppContext";
 
+/** The name is never cut short here, so a longer one gets smaller type. */
+function chooseTitleVariant({ length }) {
+  if (length > 60) {
+    return "row";
+  }
+  return length > 24 ? "heading" : "title";
+}
+
 export function DetailHeading({ measurement }) {
   const { t, formatDate } = useLocalizer();
   const { data: folder } = useFolderSummary(measurement.folderId);
-  const dates = { created: formatDate(measurement.createdAt), updated: formatDate(measurement.updatedAt) };
   return (
     <View>
-      <AppText role="heading" variant={measurement.name.length > 30 ? "heading" : "title"}>
+      <AppText role="heading" variant={chooseTitleVariant(measurement.name)}>
         {measurement.name}
       </AppText>
       {folder && (
@@ -17,7 +24,10 @@ export function DetailHeading({ measurement }) {
           {t("library.folderPath", { project: folder.projectName, folder: folder.name })}
         </AppText>
       )}
-      <AppText variant="caption">{t("detail.dates", dates)}</AppText>
+      <View className="flex-row flex-wrap gap-x-3">
+        <AppText variant="caption">{t("detail.createdAt", { date: formatDate(measurement.createdAt) })}</AppText>
+        <AppText variant="caption">{t("detail.updatedAt", { date: formatDate(measurement.updatedAt) })}</AppText>
+      </View>
     </View>
   );
 }

@@ -4,11 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { VertexNumbers } from "../../components/library/VertexNumbers";
 import { MapCanvas } from "../../components/map/MapCanvas";
+import { useSplitStatus } from "../../components/split/useSplitStatus";
 import { TapTarget } from "../../components/TapTarget";
 import { useLocalizer } from "../../state/AppContext";
 import { computeBounds } from "../../utils/geometry/bounds";
-import { createPlotDrawing } from "../../utils/geometry/mapDrawing";
+import { createPlotDrawing, mergeDrawings } from "../../utils/geometry/mapDrawing";
 import { reduceShapeToViewport } from "../../utils/geometry/reduceShape";
+import { createSplitDrawing } from "../../utils/geometry/split/splitDrawing";
 import { NO_PADDING } from "../../utils/geometry/viewport";
 import { RADII } from "../../utils/theme";
 
@@ -25,10 +27,17 @@ export function MapPreview({ measurement, height }) {
   const { id, kind, color, points, holes } = measurement;
 
   const bounds = useMemo(() => computeBounds(points), [points]);
+  const split = useSplitStatus(measurement).data?.split;
+  const shape = useMemo(
+    () => viewport && reduceShapeToViewport({ points, holes }, viewport),
+    [points, holes, viewport],
+  );
   const drawing = useMemo(
     () =>
-      viewport ? createPlotDrawing("plot", reduceShapeToViewport({ kind, color, points, holes }, viewport)) : undefined,
-    [kind, color, points, holes, viewport],
+      mergeDrawings(
+        shape ? [createPlotDrawing("plot", { ...shape, kind, color }), createSplitDrawing(split, viewport)] : [],
+      ),
+    [shape, kind, color, split, viewport],
   );
 
   const { width: viewportWidth, height: viewportHeight } = viewport ?? {};

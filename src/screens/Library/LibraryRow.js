@@ -20,20 +20,20 @@ export function LibraryRow({ leading, name, details, valueText, unitText, isSele
     >
       {leading}
       <View className="flex-1">
-        <AppText variant="row" numberOfLines={2}>
-          {name}
-        </AppText>
-        {details.map((detail) => (
-          <AppText key={detail} variant="caption" numberOfLines={2}>
-            {detail}
+        <View className="flex-row items-end gap-2">
+          <AppText variant="row" numberOfLines={2} className="flex-1">
+            {name}
           </AppText>
-        ))}
-      </View>
-      <View className="max-w-[40%] items-end">
-        <AppText variant="row" isTabular className="text-right">
-          {valueText}
-        </AppText>
-        <AppText variant="caption">{unitText}</AppText>
+          <AppText variant="row" isTabular className="max-w-[55%] text-right">
+            {valueText}
+          </AppText>
+        </View>
+        <View className="flex-row gap-2">
+          <AppText variant="caption" numberOfLines={4} className="flex-1">
+            {details.join("\n")}
+          </AppText>
+          <AppText variant="caption">{unitText}</AppText>
+        </View>
       </View>
     </TapTarget>
   );

@@ -8,6 +8,8 @@ const MAX_CHARACTER_COUNT = 18;
 const CHARACTER_WIDTH = 7.5;
 const LABEL_PADDING = 18;
 const LABEL_HEIGHT = 26;
+// A label would hide a plot whose diagonal on screen is shorter than this.
+const MIN_PLOT_SIZE = 48;
 
 function shortenName(name) {
   const characters = [...name];
@@ -16,8 +18,12 @@ function shortenName(name) {
 
 function createLabel({ id, name, kind, points }, project) {
   const text = shortenName(name);
-  const anchor = kind === "line" ? points[Math.floor(points.length / 2)] : computeBoundsCenter(computeBounds(points));
-  return { id, text, position: project(anchor), width: text.length * CHARACTER_WIDTH + LABEL_PADDING };
+  const bounds = computeBounds(points);
+  const anchor = kind === "line" ? points[Math.floor(points.length / 2)] : computeBoundsCenter(bounds);
+  const northWest = project({ lat: bounds.north, lng: bounds.west });
+  const southEast = project({ lat: bounds.south, lng: bounds.east });
+  const plotSize = Math.hypot(southEast.x - northWest.x, southEast.y - northWest.y);
+  return { id, text, plotSize, position: project(anchor), width: text.length * CHARACTER_WIDTH + LABEL_PADDING };
 }
 
 function areOverlapping(first, second) {
@@ -34,7 +40,8 @@ export function PlotLabels({ plots, viewport }) {
     const placedLabels = [];
     for (const label of plots.map((plot) => createLabel(plot, project))) {
       const { x, y } = label.position;
-      const isVisible = x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height;
+      const isVisible =
+        label.plotSize >= MIN_PLOT_SIZE && x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height;
       if (isVisible && !placedLabels.some((placed) => areOverlapping(placed, label))) {
         placedLabels.push(label);
       }

@@ -90,6 +90,7 @@ export function ScopeMap({ scope, summary }) {
         <IconButton
           variant="floating"
           icon="scan-outline"
+          isBusy={query.isLoading}
           label={t("libraryMap.showAll")}
           onPress={() => canvasRef.current?.fitBounds(summary.bounds)}
         />

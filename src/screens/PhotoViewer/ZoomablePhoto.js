@@ -38,7 +38,6 @@ export function ZoomablePhoto({ photo, label, onSwipe }) {
   const panGesture = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
-    .withTestId("photo-pan")
     .onChange(({ changeX, changeY }) => {
       offsetX.set(offsetX.get() + changeX);
       offsetY.set(scale.get() > 1 ? offsetY.get() + changeY : 0);
@@ -67,7 +66,7 @@ export function ZoomablePhoto({ photo, label, onSwipe }) {
         className="flex-1 justify-center overflow-hidden"
         onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
       >
-        <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
+        <Animated.View pointerEvents="none" style={[StyleSheet.absoluteFill, zoomStyle]}>
           <Image
             accessible
             accessibilityLabel={label}
