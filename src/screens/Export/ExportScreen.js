@@ -58,8 +58,11 @@ function ExportOptions({ content }) {
     />
   );
 
+  // A long name could push the stage off a small screen, where the map would not render.
+  const subtitle = showsStage ? null : formatSubtitle(content, localizer);
+
   return (
-    <ScrollScreen title={t("export.title")} subtitle={formatSubtitle(content, localizer)} footer={progressCard}>
+    <ScrollScreen title={t("export.title")} subtitle={subtitle} footer={progressCard}>
       {showsStage ? (
         <View className="overflow-hidden rounded-card">{stageView}</View>
       ) : (

@@ -1,3 +1,6 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { Icon } from "../../components/Icon";
 import { OptionRow } from "../../components/OptionRow";
 import { PremiumBadge } from "../../components/premium/PremiumBadge";
 import { usePremium } from "../../components/premium/usePremium";
@@ -5,6 +8,7 @@ import { RowGroup } from "../../components/RowGroup";
 import { Section } from "../../components/Section";
 import { useLocalizer } from "../../state/AppContext";
 import { EXPORT_FORMATS } from "../../utils/formats/export/exportFormats";
+import { COLORS } from "../../utils/theme";
 
 const FORMAT_GROUPS = {
   documents: [
@@ -23,26 +27,35 @@ const FORMAT_GROUPS = {
   ],
 };
 
+// In a narrower list, the badge's text would leave the title too little room.
+const MIN_WIDTH_FOR_BADGE = 320;
+
 export function FormatList({ hasHoles, isDisabled, onSelect }) {
   const { t } = useLocalizer();
   const { isLocked } = usePremium();
+  const [isNarrow, setIsNarrow] = useState(false);
+  const lockMark = isNarrow ? <Icon name="lock-closed" size={18} color={COLORS.warning} /> : <PremiumBadge />;
 
-  return Object.entries(FORMAT_GROUPS).map(([group, rows]) => (
-    <Section key={group} title={t(`export.groups.${group}`)}>
-      <RowGroup>
-        {rows.map(({ format, icon, tint }) => (
-          <OptionRow
-            key={format}
-            icon={icon}
-            tint={tint}
-            title={t(`export.formats.${format}.title`)}
-            subtitle={format === "gpx" && hasHoles ? t("export.gpxOmitsHoles") : t(`export.formats.${format}.subtitle`)}
-            isDisabled={isDisabled}
-            onPress={() => onSelect(format)}
-            {...(isLocked(EXPORT_FORMATS[format].premiumFeature) && { trailing: <PremiumBadge /> })}
-          />
-        ))}
-      </RowGroup>
-    </Section>
-  ));
+  const renderRow = ({ format, icon, tint }) => (
+    <OptionRow
+      key={format}
+      icon={icon}
+      tint={tint}
+      title={t(`export.formats.${format}.title`)}
+      subtitle={format === "gpx" && hasHoles ? t("export.gpxOmitsHoles") : t(`export.formats.${format}.subtitle`)}
+      isDisabled={isDisabled}
+      onPress={() => onSelect(format)}
+      {...(isLocked(EXPORT_FORMATS[format].premiumFeature) && { trailing: lockMark })}
+    />
+  );
+
+  return (
+    <View className="gap-4" onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < MIN_WIDTH_FOR_BADGE)}>
+      {Object.entries(FORMAT_GROUPS).map(([group, rows]) => (
+        <Section key={group} title={t(`export.groups.${group}`)}>
+          <RowGroup>{rows.map(renderRow)}</RowGroup>
+        </Section>
+      ))}
+    </View>
+  );
 }

@@ -130,8 +130,8 @@ test("lists saved shares and the cuts between them", async () => {
     ["0.750 ha", "75"],
   ]);
   expect(cutTable.rows.map((row) => [row[1], row.at(-1)])).toEqual([
-    ["Start", "100.00 m"],
-    ["End", ""],
+    ["1A", "100.00 m"],
+    ["1B", ""],
   ]);
 });
 

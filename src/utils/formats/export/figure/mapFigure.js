@@ -1,5 +1,6 @@
 import { partition } from "es-toolkit";
 import { listRings } from "../../../geometry/ring";
+import { listCutEnds } from "../../../geometry/split/splitLabelLayout";
 import {
   computeMetersPerPoint,
   createScreenProjection,
@@ -65,7 +66,7 @@ function drawCells(cells, hasImagery) {
 /**
  * Resolves with an SVG of `measurements`, a scale bar and a north arrow, `width` units wide. It is transparent, to lie
  * over a snapshot of `mapViewport`; without one it is an outline drawing of `bounds`. One measurement gets its edge
- * lengths, and its vertex numbers if `numbersVertices`. Several get their numbers in the list.
+ * lengths, and its vertex numbers and cut ends if `numbersVertices`. Several get their numbers in the list.
  */
 export async function renderMapFigure(measurements, options) {
   const { bounds, mapViewport, width, numbersVertices = false, localizer, lengthUnit, signal } = options;
@@ -92,6 +93,8 @@ export async function renderMapFigure(measurements, options) {
       });
       return (await mapPoints(path, markVertex)).join("");
     });
+    const cutEnds = numbersVertices ? (measurements[0].split?.cuts ?? []).flatMap(listCutEnds) : [];
+    const cutLabels = cutEnds.map(({ name, point }) => layout.placeLabel(project(point), name));
     const edgeLabels = await mapInSeries(paths, async (path, ringIndex) => {
       const labels = await mapPoints(kind === "line" ? path.slice(0, -1) : path, (start, index) =>
         layout.placeEdgeLabel(start, path[(index + 1) % path.length], () =>
@@ -100,7 +103,7 @@ export async function renderMapFigure(measurements, options) {
       );
       return labels.join("");
     });
-    return [...edgeLabels, ...vertexMarks].join("");
+    return [...edgeLabels, ...cutLabels, ...vertexMarks].join("");
   }
 
   async function numberFeatures(numberedFeatures, placeNumber) {

@@ -1,5 +1,6 @@
 import { chunk } from "es-toolkit";
 import { listRings } from "../../../geometry/ring";
+import { listCutEnds } from "../../../geometry/split/splitLabelLayout";
 import { mapInSeries } from "../../../mapInSeries";
 import { formatVertexNumber, measureOutgoingEdge } from "../features";
 import { renderCaption, renderRow, renderTable } from "./reportBlocks";
@@ -96,15 +97,14 @@ export function createReportTables({ localizer, coordFormat, mapPoints }) {
       ...coordinateColumns,
       { title: t("common.length") },
     ];
-    const rowsHtml = cuts.flatMap(({ shareIndex, start, end, lengthM }) => [
-      renderRow(columns, [
-        `${shareIndex + 1} | ${shareIndex + 2}`,
-        t("report.cutStart"),
-        ...listCoordinateCells(start),
-        formatPreciseLength(lengthM),
-      ]),
-      renderRow(columns, ["", t("report.cutEnd"), ...listCoordinateCells(end)]),
-    ]);
+    const rowsHtml = cuts.flatMap((cut) => {
+      const [startCells, endCells] = listCutEnds(cut).map((end) => [end.name, ...listCoordinateCells(end.point)]);
+      const shareNumbers = `${cut.shareIndex + 1} | ${cut.shareIndex + 2}`;
+      return [
+        renderRow(columns, [shareNumbers, ...startCells, formatPreciseLength(cut.lengthM)]),
+        renderRow(columns, ["", ...endCells]),
+      ];
+    });
     return renderTable(renderCaption(t("report.cuts"), name), columns, rowsHtml);
   }
 
