@@ -25,7 +25,7 @@ export function SliderRow({ label, valueText, value, min, max, isDisabled, onCha
         thumbTintColor={isDisabled ? COLORS.disabled : COLORS.accent}
         onValueChange={onChange}
       />
-      <AppText isTabular className="min-w-14 text-right font-bold">
+      <AppText isTabular className="min-w-16 text-right font-bold">
         {valueText}
       </AppText>
     </View>
