@@ -18,6 +18,7 @@ async function openBackupScreen(prepareLibrary = (app) => createTestMeasurement(
   await prepareLibrary(preparedApp);
   const app = await renderApp(preparedApp.platform);
   await app.navigate("Backup");
+  await screen.findByLabelText(/^Measurements, /);
   return app;
 }
 
