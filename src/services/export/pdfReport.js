@@ -58,6 +58,7 @@ export async function writePdfReport({ platform, library, photos }, request, out
   }
 
   async function createSection(measurement, index) {
+    await passCheckpoint();
     const folder = await library.getFolderSummary(measurement.folderId);
     const picture = await createPicture([measurement], computeBounds(measurement.points));
     const sectionPhotos = await mapInSeries(await photos.listPhotos(measurement.id), async ({ uri, takenAt }) => {
