@@ -4,6 +4,9 @@ import { maxBy, minBy, range } from "es-toolkit";
 import simplify from "simplify-js";
 import { computeDistance, computeMeanPosition } from "./plane";
 
+// Douglas-Peucker takes more than linear time, so it runs on this many positions at once.
+const BATCH_LENGTH = 1024;
+
 // The distances below are multiples of the tolerance.
 const MAX_SIDE_DEVIATION = 0.8;
 const MAX_CORNER_SHIFT = 2;
@@ -39,9 +42,11 @@ function isStraight(positions, toleranceM) {
 
 function findCornerIndexes(positions, toleranceM) {
   const indexedPositions = positions.map(({ x, y }, index) => ({ x, y, index }));
-  const [start, ...candidates] = simplify(indexedPositions, toleranceM, true);
+  const candidates = range(0, positions.length - 1, BATCH_LENGTH).flatMap((startIndex) =>
+    simplify(indexedPositions.slice(startIndex, startIndex + BATCH_LENGTH + 1), toleranceM, true).slice(1),
+  );
   // Douglas-Peucker never takes back an early split, so a corner that its neighbours make needless is dropped here.
-  const corners = [start];
+  const corners = [indexedPositions[0]];
   candidates.forEach((candidate, index) => {
     const next = candidates[index + 1];
     const stretch = next && indexedPositions.slice(corners.at(-1).index, next.index + 1);

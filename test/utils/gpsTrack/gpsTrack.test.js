@@ -47,6 +47,12 @@ test("keeps the corners of an L-shaped field sharp, in walking order", () => {
   expectCorners(recordExactTrack(closePath(corners)).buildOutline({ canClose: true }).points, corners, 0.5);
 });
 
+test("an hour's walk round a square gives four corners", () => {
+  const corners = createSquare(1200);
+
+  expectCorners(recordExactTrack(closePath(corners)).buildOutline({ canClose: true }).points, corners, 0.5);
+});
+
 test("a round field keeps its area within 1%", () => {
   const anglesRad = range(120).map((step) => (step * Math.PI) / 60);
   const circle = createRing(anglesRad.map((angleRad) => [50 * Math.cos(angleRad), 50 * Math.sin(angleRad)]));
