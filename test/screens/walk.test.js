@@ -23,6 +23,7 @@ test("a walked boundary shows its area once it is finished", async () => {
   await pressControl("Start");
   await walk([...SQUARE, SQUARE[0]]);
   expect(screen.getByText("Good ±3 m")).toBeOnTheScreen();
+  expect(screen.getByTestId("main-figure")).toHaveTextContent(/^≈0.1[56]/);
 
   await pressControl("Finish");
 
@@ -60,10 +61,26 @@ test("after a phone call the user is told how far away the last point is", async
   await act(async () => platform.device.setForeground(true));
   await walk([offsetPoint(80, 0)], { delayS: 60, stopDurationS: 2 });
 
-  expect(screen.getByText(/Recording stopped/)).toBeOnTheScreen();
+  expect(screen.getByText("Recording stopped")).toBeOnTheScreen();
+  await pressControl(/^Go back first/);
   expect(screen.getByText(/You are 50.0 m from the last point/)).toBeOnTheScreen();
   await pressControl("Resume");
   expect(screen.getByRole("button", { name: "Pause" })).toBeOnTheScreen();
+});
+
+test.each([
+  [/^Go on from here/, "recording", 0],
+  ["Finish the walk", "idle", 2],
+])("after an interruption, %s leaves the walk %s", async (choice, expectedPhase, expectedPointCount) => {
+  const { platform, stores, walk, getPoints } = await openWalkMode();
+  await pressControl("Start");
+  await walk(SQUARE.slice(0, 2));
+  await act(async () => platform.device.setForeground(false));
+  await act(async () => platform.device.setForeground(true));
+
+  await pressControl(choice);
+
+  expect([stores.walk.getState().phase, getPoints().length]).toEqual([expectedPhase, expectedPointCount]);
 });
 
 test("discarding a walk asks first", async () => {
@@ -94,7 +111,7 @@ test.each([
 test("coarse-only permission is explained, with a way to the settings", async () => {
   const { platform } = await openWalkMode({ permission: "coarse" });
 
-  expect(await screen.findByText(/needs your precise location/)).toBeOnTheScreen();
+  expect(await screen.findByText(/needs precise location/)).toBeOnTheScreen();
   await pressControl("Open settings");
 
   expect(platform.device.systemSettingsOpenCount).toBe(1);

@@ -10,6 +10,8 @@ async function captureMessage(page, name, key, values) {
   await captureScreen(page, name);
 }
 
+const waitForAcceptedFix = (page) =>
+  page.waitForFunction(() => window.preview.stores.walk.getState().fixStatus === "accepted");
 const openWalkMode = (page) => pressByKey(page, "map.modes.walk", { role: "radio" });
 
 test("locate-me", async ({ page }) => {
@@ -24,7 +26,8 @@ test("locate-me", async ({ page }) => {
 
 test("walk", async ({ page }) => {
   await openWalkMode(page);
-  await captureMessage(page, "walk-ready", "walk.hints.idle");
+  await waitForAcceptedFix(page);
+  await captureScreen(page, "walk-ready");
 
   await pressByKey(page, "walk.start");
   await startSimulatedWalk(page, 100);
@@ -35,8 +38,11 @@ test("walk", async ({ page }) => {
   await page.evaluate(() => window.preview.services.walks.listFixes());
   await setSimulation(page, { position: { lat: 47.0238, lng: -99.1682 } });
   await openPreview(page);
-  await page.waitForFunction(() => window.preview.stores.walk.getState().fixStatus === "accepted");
-  await captureMessage(page, "walk-interrupted", "walk.interrupted");
+  await captureMessage(page, "walk-interrupted", "walk.interrupted.title");
+
+  await pressByKey(page, "walk.interrupted.return");
+  await waitForAcceptedFix(page);
+  await captureScreen(page, "walk-paused");
 
   await pressByKey(page, "walk.finish");
   await captureScreen(page, "walk-finished");
@@ -51,6 +57,8 @@ test("walk without a usable position", async ({ page }) => {
   await captureMessage(page, "walk-coarse", "walk.needsPreciseLocation");
 
   await setSimulation(page, { locationPermission: "granted", gpsSignal: "weak" });
+  await pressByKey(page, "map.modes.tap", { role: "radio" });
+  await openWalkMode(page);
   await pressByKey(page, "walk.addCorner");
   await captureMessage(page, "walk-waiting", "walk.waiting.inaccurate", { accuracy: 10 });
 

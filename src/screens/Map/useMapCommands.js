@@ -27,6 +27,13 @@ export function useMapCommands(mapRef, { findSnap, coveredHeight }) {
   const getViewport = () => mapRef.current.getViewport();
   const moveCamera = (camera) => mapRef.current?.moveCamera(camera);
 
+  function centerAboveCard(camera) {
+    const viewport = { ...getViewport(), ...camera };
+    const { x, y } = getScreenCenter(viewport);
+    const center = createScreenProjection(viewport).unproject({ x, y: y + coveredHeight / 2 });
+    moveCamera({ center, zoom: camera.zoom });
+  }
+
   /** Centers `point` in the uncovered part of the map, when it is near that part's edge or seen from too far. */
   function revealPoint(point, { minZoom = MIN_WORKING_ZOOM } = {}) {
     if (!mapRef.current) {
@@ -39,10 +46,13 @@ export function useMapCommands(mapRef, { findSnap, coveredHeight }) {
     const edgeDistance = Math.min(x, width - x, y - padding.top, padding.top + freeHeight - y);
     const zoom = viewport.zoom < minZoom ? Math.max(minZoom, WORKING_ZOOM) : viewport.zoom;
     if (edgeDistance < Math.min(REVEAL_MARGIN, freeHeight / 4) || zoom !== viewport.zoom) {
-      const { unproject } = createScreenProjection({ ...viewport, center: point, zoom });
-      const screenCenter = getScreenCenter(viewport);
-      moveCamera({ center: unproject({ x: screenCenter.x, y: screenCenter.y + coveredHeight / 2 }), zoom });
+      centerAboveCard({ center: point, zoom });
     }
+  }
+
+  function fitBounds(bounds) {
+    const viewport = getViewport();
+    centerAboveCard(fitCameraToBounds(bounds, { ...viewport, height: viewport.height - coveredHeight }, FIT_MARGIN));
   }
 
   function appendSnappedVertex(point) {
@@ -73,7 +83,7 @@ export function useMapCommands(mapRef, { findSnap, coveredHeight }) {
   return {
     moveCamera,
     revealPoint,
-    fitBounds: (bounds) => moveCamera(fitCameraToBounds(bounds, getViewport(), FIT_MARGIN)),
+    fitBounds,
     appendCenterVertex: () => appendSnappedVertex(getViewport().center),
 
     handleMapPress(point) {

@@ -8,14 +8,8 @@ export function rateAccuracy(accuracyM, accuracyThresholdM) {
   return accuracyM <= MAX_GOOD_ACCURACY_M ? "good" : "fair";
 }
 
-/**
- * Returns why no fix can be recorded now: "denied", "servicesOff", "coarse", "noSignal", "inaccurate" or "jump".
- * Returns null while fixes are accepted.
- */
-export function findGpsProblem({ access, hasSignal, fixStatus }) {
-  if (access !== null && access !== "granted") {
-    return access;
-  }
+/** Returns why no fix can be recorded now, "noSignal", "inaccurate" or "jump", or null while fixes are accepted. */
+export function findGpsProblem({ hasSignal, fixStatus }) {
   if (!hasSignal) {
     return "noSignal";
   }

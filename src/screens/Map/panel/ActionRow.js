@@ -69,7 +69,15 @@ export function ActionRow({ mode, isNarrow, commands, shapeActions }) {
       <Button variant="secondary" className="px-3" {...completeProps} />
     );
   if (mode === "walk") {
-    return <WalkControls leading={leading} trailing={trailing} onPositionChange={commands.revealPoint} />;
+    return (
+      <WalkControls
+        leading={leading}
+        trailing={trailing}
+        isNarrow={isNarrow}
+        onPositionChange={commands.revealPoint}
+        onFinished={commands.fitBounds}
+      />
+    );
   }
   return (
     <View className="flex-row gap-2">

@@ -14,6 +14,7 @@ import { MIN_POINT_COUNTS } from "../../../utils/schemas/librarySchemas";
 import { COLORS, MIN_TOUCH_TARGET_SIZE } from "../../../utils/theme";
 import { LENGTH_UNITS } from "../../../utils/units/lengthUnits";
 import { useDraft } from "../useDraft";
+import { useWalkReadout } from "../walk/useWalkReadout";
 
 const MAX_FIGURE_SIZE = 36;
 const MIN_FIGURE_SIZE = 13;
@@ -78,11 +79,14 @@ export function Readout({ width, onMorePress }) {
     analysis,
   }));
   const { areaM2, excludedAreaM2, perimeterM } = summarizeAnalysis(state);
+  const walkReadout = useWalkReadout(state);
   const isLine = state.kind === "line";
   const hasFigure = state.points.length >= MIN_POINT_COUNTS[state.kind];
   const figure = isLine ? formatLengthValue(perimeterM) : formatAreaValue(areaM2);
   const placeholder = isLine ? t("common.length") : t("common.area");
   const compoundArea = isLine ? null : formatCompoundArea(areaM2);
+
+  const emptyCompoundText = walkReadout ? t("walk.showsAtFinish") : t("map.readout.needsPoints");
 
   function getDetail() {
     if (state.isDrawingHole) {
@@ -91,13 +95,13 @@ export function Readout({ width, onMorePress }) {
     return !isLine && state.points.length >= 2 && { label: t("common.perimeter"), value: formatLength(perimeterM) };
   }
 
-  const detail = getDetail();
+  const detail = !walkReadout && getDetail();
   return (
     <View>
       <View className="h-touch flex-row items-center gap-2">
         <MainFigure
-          text={hasFigure ? figure : placeholder}
-          isPlaceholder={!hasFigure}
+          text={walkReadout?.figure ?? (hasFigure ? figure : placeholder)}
+          isPlaceholder={!hasFigure && !walkReadout?.figure}
           maxWidth={width - chipWidth - CONTROLS_WIDTH}
         />
         <View className="max-w-[45%]" onLayout={({ nativeEvent }) => setChipWidth(nativeEvent.layout.width)}>
@@ -118,7 +122,7 @@ export function Readout({ width, onMorePress }) {
           numberOfLines={1}
           className={mergeClassNames(DETAIL_CLASS_NAME, hasFigure && "font-bold text-ink")}
         >
-          {hasFigure ? compoundArea : t("map.readout.needsPoints")}
+          {hasFigure ? compoundArea : emptyCompoundText}
         </AppText>
       )}
       <AppText testID="readout-detail" isTabular adjustsFontSizeToFit numberOfLines={1} className={DETAIL_CLASS_NAME}>
@@ -129,7 +133,7 @@ export function Readout({ width, onMorePress }) {
             {" · "}
           </>
         )}
-        {t("common.pointCount", { count: getActiveRing(state).length })}
+        {walkReadout?.detail ?? t("common.pointCount", { count: getActiveRing(state).length })}
       </AppText>
     </View>
   );

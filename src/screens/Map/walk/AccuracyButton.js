@@ -18,7 +18,7 @@ const RATING_COLORS = {
 };
 
 /** Shows the accuracy with a colour and a word, and opens the choice of the accuracy threshold. */
-export function AccuracyButton() {
+export function AccuracyButton({ isCompact }) {
   const { t, formatNumber } = useLocalizer();
   const { chooseOption } = useOverlays();
   const thresholdM = useSettings((settings) => settings.gpsAccuracyThresholdM);
@@ -49,12 +49,12 @@ export function AccuracyButton() {
       className="min-h-touch shrink justify-center"
       onPress={chooseThreshold}
     >
-      <View className="min-h-9 flex-row items-center gap-1.5 rounded-full px-3" style={{ backgroundColor }}>
-        <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: color }} />
+      <View className="min-h-9 flex-row items-center gap-1.5 rounded-full px-2.5" style={{ backgroundColor }}>
+        {!isCompact && <Icon name="cellular" size={15} color={color} />}
         <AppText isTabular className="shrink font-bold" style={{ color }}>
           {text}
         </AppText>
-        <Icon name="chevron-down" size={14} color={color} />
+        {!isCompact && <Icon name="chevron-down" size={14} color={color} />}
       </View>
     </TapTarget>
   );

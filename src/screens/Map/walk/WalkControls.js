@@ -40,12 +40,21 @@ function usePositionReports(onPositionChange) {
 }
 
 /** The panel's action row in Walk mode. `leading` and `trailing` are the controls that flank Start between walks. */
-export function WalkControls({ leading, trailing, onPositionChange }) {
+export function WalkControls({ leading, trailing, isNarrow, onPositionChange, onFinished }) {
   const { t } = useLocalizer();
   const phase = useStore(useStores().walk, (state) => state.phase);
-  const { startWalk, pauseWalk, resumeWalk, finishWalk, discardWalk } = useWalkActions();
+  const { startWalk, pauseWalk, resumeWalk, finishWalk, discardWalk, resolveInterruption } = useWalkActions({
+    onFinished,
+  });
   useLocationWatch();
   usePositionReports(onPositionChange);
+
+  const handleInterruption = useEffectEvent(resolveInterruption);
+  useEffect(() => {
+    if (phase === "interrupted") {
+      handleInterruption();
+    }
+  }, [phase]);
 
   if (phase === "idle") {
     return (
@@ -57,6 +66,9 @@ export function WalkControls({ leading, trailing, onPositionChange }) {
     );
   }
   const isRecording = phase === "recording";
+  const toggleProps = isRecording
+    ? { icon: "pause", label: t("walk.pause"), onPress: pauseWalk }
+    : { icon: "play", label: t("walk.resume"), onPress: resumeWalk };
   return (
     <View className="flex-row gap-2">
       <IconButton
@@ -66,13 +78,11 @@ export function WalkControls({ leading, trailing, onPositionChange }) {
         label={t("walk.discard.action")}
         onPress={discardWalk}
       />
-      <Button
-        variant={isRecording ? "secondary" : "primary"}
-        className="shrink grow px-2"
-        icon={isRecording ? "pause" : "play"}
-        label={isRecording ? t("walk.pause") : t("walk.resume")}
-        onPress={isRecording ? pauseWalk : resumeWalk}
-      />
+      {isNarrow ? (
+        <IconButton variant="square" className="w-16" {...toggleProps} />
+      ) : (
+        <Button variant={isRecording ? "secondary" : "primary"} className="shrink grow px-2" {...toggleProps} />
+      )}
       <Button
         variant={isRecording ? "primary" : "secondary"}
         className="shrink grow px-2"

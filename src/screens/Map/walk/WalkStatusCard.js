@@ -1,34 +1,33 @@
+import { useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
+import { Icon } from "../../../components/Icon";
+import { Notice } from "../../../components/Notice";
 import { TranslucentPanel } from "../../../components/TranslucentPanel";
-import { useLocalizer, useStores } from "../../../state/AppContext";
+import { useLocalizer, usePlatform, useStores } from "../../../state/AppContext";
+import { COLORS } from "../../../utils/theme";
 import { AccuracyButton } from "./AccuracyButton";
 import { useWalkActions } from "./useWalkActions";
 import { WalkMessage } from "./WalkMessage";
 
-// A straight track encloses a sliver that is only drift.
-const MIN_MEAN_WIDTH_M = 2;
+// A phone this narrow is short too, so the card leaves out what it can.
+const MAX_COMPACT_WIDTH = 340;
 
-function WalkFigures() {
-  const { t, formatArea, formatLength } = useLocalizer();
-  const { draft, walk } = useStores();
-  const distanceM = useStore(walk, (state) => state.distanceM);
-  const areaM2 = useStore(walk, (state) => state.areaM2);
-  // The track alone encloses the area only when it continues no earlier points.
-  const enclosesArea = useStore(draft, ({ kind, points }) => kind === "area" && points.length === 0);
+const ACCESS_MESSAGE_KEYS = {
+  denied: "errors.location_denied",
+  servicesOff: "errors.location_services_off",
+  coarse: "walk.needsPreciseLocation",
+};
+
+function AccessNotice({ access }) {
+  const { t } = useLocalizer();
+  const { device } = usePlatform();
+  // The app's page in the system settings has its permission, but not the switch for location services.
+  const action = access !== "servicesOff" && { label: t("common.openSettings"), onPress: device.openSystemSettings };
   return (
-    <View className="shrink items-end pr-1">
-      <AppText variant="row" isTabular className="text-right">
-        {t("walk.distance", { distance: formatLength(distanceM) })}
-      </AppText>
-      {enclosesArea && areaM2 > distanceM * MIN_MEAN_WIDTH_M && (
-        <AppText variant="caption" isTabular className="text-right text-secondary-on-glass">
-          {t("walk.area", { area: formatArea(areaM2) })}
-        </AppText>
-      )}
-    </View>
+    <Notice tone="warning" className="rounded-panel p-3.5" message={t(ACCESS_MESSAGE_KEYS[access])} action={action} />
   );
 }
 
@@ -40,19 +39,45 @@ function CornerButton() {
   const actionProps = isAveraging
     ? { label: t("common.cancel"), onPress: walk.getState().cancelCorner }
     : { label: t("walk.addCorner"), onPress: addCorner };
-  return <Button variant="tinted" className="min-h-touch shrink px-3" {...actionProps} />;
+  return <Button variant="plain" className="shrink bg-card px-3" {...actionProps} />;
+}
+
+function PhaseLabel() {
+  const { t } = useLocalizer();
+  const isRecording = useStore(useStores().walk, (state) => state.phase === "recording");
+  return (
+    <View className="shrink flex-row items-center gap-1 pr-1">
+      <Icon
+        name={isRecording ? "radio-button-on" : "pause"}
+        size={16}
+        color={isRecording ? COLORS.danger : COLORS.ink}
+      />
+      <AppText variant="label" className="shrink">
+        {isRecording ? t("walk.recording") : t("walk.paused")}
+      </AppText>
+    </View>
+  );
 }
 
 /** Floats above the panel in Walk mode. */
 export function WalkStatusCard() {
-  const isIdle = useStore(useStores().walk, (state) => state.phase === "idle");
+  const { location, walk } = useStores();
+  const access = useStore(location, (state) => state.access);
+  const isIdle = useStore(walk, (state) => state.phase === "idle");
+  const [isCompact, setIsCompact] = useState(false);
+  if (access in ACCESS_MESSAGE_KEYS) {
+    return <AccessNotice access={access} />;
+  }
   return (
-    <TranslucentPanel className="gap-1.5 p-2.5">
+    <TranslucentPanel
+      className="gap-1 p-2.5"
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setIsCompact(layout.width < MAX_COMPACT_WIDTH)}
+    >
       <View className="flex-row items-center justify-between gap-2">
-        <AccuracyButton />
-        {isIdle ? <CornerButton /> : <WalkFigures />}
+        <AccuracyButton isCompact={isCompact} />
+        {isIdle ? <CornerButton /> : <PhaseLabel />}
       </View>
-      <WalkMessage />
+      <WalkMessage isCompact={isCompact} />
     </TranslucentPanel>
   );
 }

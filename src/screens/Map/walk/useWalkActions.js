@@ -1,13 +1,15 @@
 import { useOverlays } from "../../../components/overlays/useOverlays";
 import { useLocalizer, usePlatform, useStores } from "../../../state/AppContext";
 import { getActiveRing } from "../../../utils/draftEdits";
+import { computeBounds } from "../../../utils/geometry/bounds";
+import { InterruptionSheet } from "./InterruptionSheet";
 
-/** Returns the walk store's actions with their questions, confirmations and error messages. */
-export function useWalkActions() {
+/** Adds questions and messages to the walk store's actions. `onFinished(bounds)` gets the shape's extent. */
+export function useWalkActions({ onFinished } = {}) {
   const { t } = useLocalizer();
   const { haptics } = usePlatform();
   const { draft, walk } = useStores();
-  const { chooseOption, confirmAction, showToast, showError } = useOverlays();
+  const { chooseOption, confirmAction, openOverlay, showToast, showError } = useOverlays();
   const actions = walk.getState();
 
   /** The status card explains a missing permission, so a refused start only vibrates. */
@@ -45,6 +47,7 @@ export function useWalkActions() {
     if (await actions.finishWalk()) {
       haptics.playSuccess();
       showToast(t("walk.finished"));
+      onFinished(computeBounds(draft.getState().points));
     }
   }
 
@@ -62,7 +65,19 @@ export function useWalkActions() {
     }
   }
 
+  /** Going back, or dismissing the question, leaves the walk paused. */
+  async function resolveInterruption() {
+    const choice = await openOverlay(InterruptionSheet);
+    actions.pauseRecording();
+    if (choice === "resume") {
+      await runWithAccess(actions.startRecording);
+    } else if (choice === "finish") {
+      await finishWalk();
+    }
+  }
+
   return {
+    resolveInterruption: () => resolveInterruption().catch(showError),
     startWalk: () => startWalk().catch(showError),
     resumeWalk: () => runWithAccess(actions.startRecording).catch(showError),
     addCorner: () => runWithAccess(actions.startCorner).catch(showError),
