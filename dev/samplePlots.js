@@ -53,7 +53,7 @@ export const SAMPLE_FOLDERS = [
     ],
   },
   {
-    projectName: "Olson lease",
+    projectName: "Lakeside lease",
     folderName: "Cropland",
     plots: [
       {
@@ -76,7 +76,7 @@ export const SAMPLE_FOLDERS = [
     ],
   },
   {
-    projectName: "Olson lease",
+    projectName: "Lakeside lease",
     folderName: "Hay",
     plots: [
       {

@@ -38,9 +38,18 @@ function RowIndicator({ isSelected }) {
 /**
  * A row with an optional tinted icon (or any `leading` element), a title, a subtitle and a value.
  * With `onPress` it is a button that ends in a chevron, or a radio button when `isSelected` is a boolean.
- * `trailing` replaces the chevron or check mark; pass null for none.
+ * `trailing` replaces the chevron or check mark; pass null for none. `statusLabel` tells a screen reader what it shows.
  */
-export function OptionRow({ onPress, isSelected, isDestructive, isDisabled, role, className, ...content }) {
+export function OptionRow({
+  onPress,
+  isSelected,
+  isDestructive,
+  isDisabled,
+  statusLabel,
+  role,
+  className,
+  ...content
+}) {
   if (!onPress) {
     return (
       <View className={mergeClassNames(ROW_CLASS_NAME, className)}>
@@ -52,7 +61,7 @@ export function OptionRow({ onPress, isSelected, isDestructive, isDisabled, role
     <TapTarget
       role={role ?? (isSelected === undefined ? "button" : "radio")}
       aria-checked={isSelected}
-      aria-label={[content.title, content.subtitle, content.value].filter(Boolean).join(", ")}
+      aria-label={[content.title, content.subtitle, content.value, statusLabel].filter(Boolean).join(", ")}
       disabled={isDisabled}
       feedback="highlight"
       className={mergeClassNames(ROW_CLASS_NAME, isSelected && "bg-accent/5", isDisabled && "opacity-50", className)}

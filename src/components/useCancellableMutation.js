@@ -1,15 +1,15 @@
-import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
+import { useExclusiveMutation } from "./useExclusiveMutation";
 
 /**
- * `useMutation` for long work: `mutationFn(variables, { signal, onProgress })`. The result also has `progress`, between
+ * `useExclusiveMutation` for long work: `mutationFn(variables, { signal, onProgress })`. The result also has `progress`, between
  * 0 and 1, and `cancel`. Leaving the screen cancels the work.
  */
 export function useCancellableMutation({ mutationFn, ...options }) {
   const controllerRef = useRef(null);
   const [progress, setProgress] = useState(0);
 
-  const mutation = useMutation({
+  const mutation = useExclusiveMutation({
     ...options,
     mutationFn(variables) {
       controllerRef.current = new AbortController();

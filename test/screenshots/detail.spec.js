@@ -2,7 +2,7 @@ import { loadSampleData, navigateTo, pressByKey, setSimulation, translate, updat
 import { captureScreen, test } from "./capture";
 
 const LONG_NAME =
-  "Lower terrace between the old irrigation channel and the boundary with the Nguyễn family's coffee, surveyed after rains";
+  "Lower terrace between the old irrigation channel and the boundary with the Đắk Lắk coffee estate, surveyed after rains";
 
 async function openSample(page, name, changes) {
   const { id, folderId } = (await loadSampleData(page)).find((measurement) => measurement.name === name);

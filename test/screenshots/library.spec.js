@@ -25,7 +25,7 @@ test("library", async ({ page }) => {
   await captureScreen(page, "library-search");
   await pressByKey(page, "common.clearText");
 
-  await findRow(page, "Olson lease").click();
+  await findRow(page, "Lakeside lease").click();
   await captureScreen(page, "library-project");
 
   await pressByKey(page, "common.more");

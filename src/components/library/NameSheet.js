@@ -1,29 +1,20 @@
-import { useMutation } from "@tanstack/react-query";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useLocalizer } from "../../state/AppContext";
 import { Button } from "../Button";
 import { Sheet } from "../overlays/Sheet";
 import { TextField } from "../TextField";
+import { useExclusiveMutation } from "../useExclusiveMutation";
 
 /** Asks for a name and closes with the result of `saveName(name)`. When that rejects, its error shows at the field. */
 export function NameSheet({ title, initialName = "", maxLength, submitLabel, saveName, onClose }) {
   const { t, formatError } = useLocalizer();
   const [name, setName] = useState(initialName);
-  // The mutation's own state changes too late to stop the second press of a double press.
-  const isSubmittedRef = useRef(false);
-  const mutation = useMutation({
+  const mutation = useExclusiveMutation({
     mutationFn: (typedName) => saveName(typedName),
     meta: { showsOwnError: true },
     onSuccess: (result) => onClose(result ?? true),
-    onError: () => (isSubmittedRef.current = false),
   });
-
-  function submitName() {
-    if (!isSubmittedRef.current) {
-      isSubmittedRef.current = true;
-      mutation.mutate(name);
-    }
-  }
+  const submitName = () => mutation.mutate(name);
 
   return (
     <Sheet

@@ -9,10 +9,10 @@ import { AppText } from "../AppText";
 import { Button } from "../Button";
 import { Icon } from "../Icon";
 import { TONES } from "../tones";
-import { TOP_BAR_HEIGHT } from "../TopBar";
 
 const CONFIRMATION_DURATION_MS = 2500;
 const READING_DURATION_MS = 7000;
+const TOP_MARGIN = 8;
 
 function ToastCard({ toast, onHide }) {
   const { haptics } = usePlatform();
@@ -50,7 +50,7 @@ function ToastCard({ toast, onHide }) {
   );
 }
 
-/** Shows the overlay store's toast below the top bar, clear of the keyboard and of the controls at the bottom. */
+/** Shows the overlay store's toast level with the top bar, clear of the keyboard and of the controls at the bottom. */
 export function Toast() {
   const { overlays } = useStores();
   const toast = useStore(overlays, (state) => state.toast);
@@ -62,7 +62,7 @@ export function Toast() {
     <View
       pointerEvents="box-none"
       className="absolute left-4 right-4 items-center"
-      style={{ top: insets.top + TOP_BAR_HEIGHT }}
+      style={{ top: insets.top + TOP_MARGIN }}
     >
       <ToastCard key={toast.id} toast={toast} onHide={overlays.getState().hideToast} />
     </View>

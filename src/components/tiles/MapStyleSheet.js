@@ -8,10 +8,8 @@ import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { mergeClassNames } from "../mergeClassNames";
 import { Notice } from "../Notice";
-import { OptionRow } from "../OptionRow";
 import { Sheet } from "../overlays/Sheet";
-import { PremiumBadge } from "../premium/PremiumBadge";
-import { usePremium } from "../premium/usePremium";
+import { LockableRow } from "../premium/LockableRow";
 import { RowGroup } from "../RowGroup";
 import { TapTarget } from "../TapTarget";
 import { MapStylePreview } from "./MapStylePreview";
@@ -43,7 +41,6 @@ export function MapStyleSheet({ onClose }) {
   const { t } = useLocalizer();
   const navigation = useContext(NavigationContainerRefContext);
   const { highDetailSource } = usePlatform().config;
-  const { isLocked } = usePremium();
   const storedStyle = useSettings((settings) => settings.mapStyle);
   const updateSettings = useSettings((settings) => settings.updateSettings);
   const closeRegion = useTileStore((state) => state.closeRegion);
@@ -90,19 +87,19 @@ export function MapStyleSheet({ onClose }) {
         />
       )}
       <RowGroup>
-        <OptionRow
+        <LockableRow
           icon="layers-outline"
           tint="violet"
           title={t("layers.title")}
           subtitle={t("mapStyles.layersSubtitle")}
-          {...(isLocked("customLayers") && { trailing: <PremiumBadge /> })}
+          feature="customLayers"
           onPress={() => openScreen("Layers")}
         />
-        <OptionRow
+        <LockableRow
           icon="cloud-offline-outline"
           title={t("offlineMaps.title")}
           subtitle={t("mapStyles.offlineMapsSubtitle")}
-          {...(isLocked("offlineMaps") && { trailing: <PremiumBadge /> })}
+          feature="offlineMaps"
           onPress={() => openScreen("OfflineMaps")}
         />
       </RowGroup>

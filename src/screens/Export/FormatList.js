@@ -1,9 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { Icon } from "../../components/Icon";
-import { OptionRow } from "../../components/OptionRow";
-import { PremiumBadge } from "../../components/premium/PremiumBadge";
-import { usePremium } from "../../components/premium/usePremium";
+import { LockableRow } from "../../components/premium/LockableRow";
 import { RowGroup } from "../../components/RowGroup";
 import { Section } from "../../components/Section";
 import { useLocalizer } from "../../state/AppContext";
@@ -32,12 +30,11 @@ const MIN_WIDTH_FOR_BADGE = 320;
 
 export function FormatList({ hasHoles, isDisabled, onSelect }) {
   const { t } = useLocalizer();
-  const { isLocked } = usePremium();
   const [isNarrow, setIsNarrow] = useState(false);
-  const lockMark = isNarrow ? <Icon name="lock-closed" size={18} color={COLORS.warning} /> : <PremiumBadge />;
+  const lockMark = isNarrow ? <Icon name="lock-closed" size={18} color={COLORS.warning} /> : undefined;
 
   const renderRow = ({ format, icon, tint }) => (
-    <OptionRow
+    <LockableRow
       key={format}
       icon={icon}
       tint={tint}
@@ -45,7 +42,8 @@ export function FormatList({ hasHoles, isDisabled, onSelect }) {
       subtitle={format === "gpx" && hasHoles ? t("export.gpxOmitsHoles") : t(`export.formats.${format}.subtitle`)}
       isDisabled={isDisabled}
       onPress={() => onSelect(format)}
-      {...(isLocked(EXPORT_FORMATS[format].premiumFeature) && { trailing: lockMark })}
+      feature={EXPORT_FORMATS[format].premiumFeature}
+      lockMark={lockMark}
     />
   );
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
+import { AreaHeadline } from "../../components/AreaHeadline";
 import { GradientCard } from "../../components/GradientCard";
 import { Icon } from "../../components/Icon";
 import { TapTarget } from "../../components/TapTarget";
@@ -8,7 +9,7 @@ import { useLocalizer } from "../../state/AppContext";
 
 export function TotalsCard({ scope, measurementCount, areaM2 }) {
   const navigation = useNavigation();
-  const { t, formatAreaValue, getAreaUnitSymbol, formatCompoundArea } = useLocalizer();
+  const { t, formatCompoundArea } = useLocalizer();
   const compoundArea = formatCompoundArea(areaM2);
   return (
     <GradientCard className="flex-row flex-wrap items-center justify-between gap-x-2 py-3.5">
@@ -16,12 +17,7 @@ export function TotalsCard({ scope, measurementCount, areaM2 }) {
         <AppText variant="caption" className="text-white">
           {t("common.measurementCount", { count: measurementCount })}
         </AppText>
-        <AppText variant="readout" className="text-white">
-          {formatAreaValue(areaM2)}{" "}
-          <AppText variant="row" className="tracking-[0px] text-white">
-            {getAreaUnitSymbol()}
-          </AppText>
-        </AppText>
+        <AreaHeadline areaM2={areaM2} />
         {compoundArea && (
           <AppText variant="caption" className="text-white">
             {compoundArea}

@@ -38,6 +38,8 @@ export function useRouteParams(commands, isMapReady) {
     },
   });
 
+  useEffect(() => navigation.addListener("blur", opening.cancel), [navigation, opening.cancel]);
+
   const applyParams = useEffectEvent(({ camera, bounds, addedPoint, editedMeasurementId }) => {
     if (camera) {
       commands.moveCamera(camera);

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
 import { useRef } from "react";
 import { useOverlays } from "../../components/overlays/useOverlays";
+import { useExclusiveMutation } from "../../components/useExclusiveMutation";
 import { useLocalizer, useServices } from "../../state/AppContext";
 
 /** Returns `{ saveSplit(split), isSaving }`, and asks before the user leaves with edits that are not saved. */
@@ -12,12 +12,11 @@ export function useSplitSaving(measurement, { savedSplit, isEdited }) {
   const { confirmAction, showToast } = useOverlays();
   const isSavedRef = useRef(false);
 
-  const mutation = useMutation({
+  const mutation = useExclusiveMutation({
     mutationFn: (split) => splits.saveSplit(measurement, split),
     meta: { invalidates: [["split"]] },
     onSuccess(_result, { kind }) {
-      // A double press saves twice, and must leave only one screen.
-      if (!isSavedRef.current && navigation.isFocused()) {
+      if (navigation.isFocused()) {
         isSavedRef.current = true;
         navigation.goBack();
       }

@@ -1,5 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { Button } from "../../../components/Button";
 import { ColorPicker } from "../../../components/library/ColorPicker";
 import { FolderField } from "../../../components/library/FolderField";
@@ -7,6 +6,7 @@ import { useDefaultNames } from "../../../components/library/useDefaultNames";
 import { Notice } from "../../../components/Notice";
 import { Sheet } from "../../../components/overlays/Sheet";
 import { TextField } from "../../../components/TextField";
+import { useExclusiveMutation } from "../../../components/useExclusiveMutation";
 import { useLocalizer } from "../../../state/AppContext";
 import { MAX_MEASUREMENT_NAME_LENGTH, measurementNameSchema } from "../../../utils/schemas/librarySchemas";
 import { findInputError } from "../../../utils/schemas/parseInput";
@@ -29,21 +29,17 @@ export function SaveSheet({
   const [color, setColor] = useState(initialColor);
   const [folderId, setFolderId] = useState(initialFolderId);
   const [showsNameError, setShowsNameError] = useState(false);
-  // The second press of a double press arrives before the button renders as busy.
-  const isSubmittedRef = useRef(false);
   const nameError = findInputError(measurementNameSchema, name);
 
-  const saving = useMutation({
+  const saving = useExclusiveMutation({
     mutationFn: () => saveAsNew({ name, color, folderId, defaultNames }),
     meta: { showsOwnError: true },
     onSuccess: (measurement) => onClose(measurement),
-    onError: () => (isSubmittedRef.current = false),
   });
 
   function submitForm() {
     setShowsNameError(true);
-    if (!nameError && !isSubmittedRef.current) {
-      isSubmittedRef.current = true;
+    if (!nameError) {
       saving.mutate();
     }
   }
