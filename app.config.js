@@ -1,6 +1,7 @@
 const { version } = require("./package.json");
 const { readHighDetailSource } = require("./scripts/readHighDetailSource");
-const { permissions } = require("./src/i18n/locales/en/common.json");
+const { readPermissionTexts } = require("./scripts/readPermissionTexts");
+const { permissions } = require("./src/i18n/locales/en.json");
 
 const APPLICATION_ID = "app.hektami";
 const BRAND_COLOR = "#1D4ED8";
@@ -29,11 +30,13 @@ module.exports = {
   orientation: "portrait",
   userInterfaceStyle: "light",
   icon: "./assets/icon.png",
+  locales: readPermissionTexts(),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     requireFullScreen: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APPLICATION_ID,

@@ -1,26 +1,19 @@
-import { merge } from "es-toolkit";
-import commonStrings from "./locales/en/common.json";
-import mapStrings from "./locales/en/map.json";
-import fieldStrings from "./locales/en/field.json";
-import libraryStrings from "./locales/en/library.json";
-import importStrings from "./locales/en/import.json";
-import premiumStrings from "./locales/en/premium.json";
-import exportStrings from "./locales/en/export.json";
-import tilesStrings from "./locales/en/tiles.json";
-import splitStrings from "./locales/en/split.json";
-import backupStrings from "./locales/en/backup.json";
+// Each file is required on first use, so that start-up evaluates only the user's language.
+const LOADERS = {
+  en: () => require("./locales/en.json"),
+  vi: () => require("./locales/vi.json"),
+  ja: () => require("./locales/ja.json"),
+  ko: () => require("./locales/ko.json"),
+  zh: () => require("./locales/zh.json"),
+  es: () => require("./locales/es.json"),
+  fr: () => require("./locales/fr.json"),
+  pt: () => require("./locales/pt.json"),
+  id: () => require("./locales/id.json"),
+  fil: () => require("./locales/fil.json"),
+  th: () => require("./locales/th.json"),
+  de: () => require("./locales/de.json"),
+};
 
-export function loadTranslations() {
-  return [
-    commonStrings,
-    mapStrings,
-    fieldStrings,
-    libraryStrings,
-    importStrings,
-    premiumStrings,
-    exportStrings,
-    tilesStrings,
-    splitStrings,
-    backupStrings,
-  ].reduce(merge, {});
+export function loadTranslations(language) {
+  return LOADERS[language]();
 }
