@@ -24,12 +24,20 @@ const DEFAULT_EXTENT = { radiusKm: 2, minZoom: MIN_REGION_ZOOM, maxZoom: 18 };
 const ESTIMATED_PANEL_HEIGHT = 265;
 const PANEL_MARGIN = 12;
 
-function describeProblem(localizer, { code, radiusKm, maxZoom }) {
+function describeRemedy(localizer, { radiusKm, maxZoom }) {
   const { t } = localizer;
-  const reason = t(`newRegion.problems.${code}`, { maxTileCount: MAX_REGION_TILE_COUNT });
-  const radius = radiusKm && formatRadius(localizer, radiusKm);
-  const remedyName = [radiusKm && "Radius", maxZoom && "Zoom"].filter(Boolean).join("Or") || "Both";
-  return `${reason} ${t(`newRegion.remedies.reduce${remedyName}`, { radius, maxZoom })}`;
+  if (!radiusKm) {
+    return maxZoom ? t("newRegion.remedies.reduceZoom", { maxZoom }) : t("newRegion.remedies.reduceBoth");
+  }
+  const radius = formatRadius(localizer, radiusKm);
+  return maxZoom
+    ? t("newRegion.remedies.reduceRadiusOrZoom", { radius, maxZoom })
+    : t("newRegion.remedies.reduceRadius", { radius });
+}
+
+function describeProblem(localizer, problem) {
+  const reason = localizer.t(`newRegion.problems.${problem.code}`, { maxTileCount: MAX_REGION_TILE_COUNT });
+  return `${reason} ${describeRemedy(localizer, problem)}`;
 }
 
 function RegionChooser({ sources, onCreated }) {
