@@ -75,3 +75,7 @@ export function spliceRing(ring, { index, deleteCount = 0, points = [] }) {
 export function listRings({ points, holes }) {
   return [points, ...holes];
 }
+
+export function countVertices({ points, holes }) {
+  return holes.reduce((count, hole) => count + hole.length, points.length);
+}

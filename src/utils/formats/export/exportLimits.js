@@ -1,6 +1,7 @@
 import { sumBy } from "es-toolkit";
 import { AppError } from "../../AppError";
 import { measureEdge } from "../../geometry/geodesic";
+import { countVertices } from "../../geometry/ring";
 
 // The phone's web view holds the whole report in memory, pictures included.
 export const REPORT_LIMITS = { measurementCount: 100, pointCount: 10_000, photoCount: 200 };
@@ -10,7 +11,7 @@ const MAX_TRUE_SCALE_EXTENT_M = 300_000;
 
 /** Throws a coded error when the report of `content` would exceed REPORT_LIMITS. */
 export function assertReportFits({ measurements, photoCount }) {
-  const pointCount = sumBy(measurements, ({ points, holes }) => points.length + sumBy(holes, (hole) => hole.length));
+  const pointCount = sumBy(measurements, countVertices);
   const checks = [
     { code: "report_too_many_measurements", count: measurements.length, limit: REPORT_LIMITS.measurementCount },
     { code: "report_too_many_points", count: pointCount, limit: REPORT_LIMITS.pointCount },

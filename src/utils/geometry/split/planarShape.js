@@ -2,7 +2,7 @@ import { AppError } from "../../AppError";
 import { computeBounds, computeBoundsCenter } from "../bounds";
 import { computeDestination, measureEdge } from "../geodesic";
 import { createLocalProjection } from "../localProjection";
-import { isSamePoint } from "../ring";
+import { countVertices, isSamePoint } from "../ring";
 import { hasSelfIntersection } from "../selfIntersection";
 import {
   computeDistance,
@@ -12,7 +12,7 @@ import {
   subdivideRing,
   sumSignedAreas,
 } from "./planarRing";
-import { MAX_SHAPE_RADIUS_M, MAX_SNAP_DISTANCE_M, MIN_CELL_AREA_M2 } from "./splitLimits";
+import { MAX_SHAPE_RADIUS_M, MAX_SNAP_DISTANCE_M, MAX_VERTEX_COUNT, MIN_CELL_AREA_M2 } from "./splitLimits";
 
 // Snapping to a grid line cannot close this gap.
 const HOLE_CLEARANCE_M = 3 * MAX_SNAP_DISTANCE_M;
@@ -64,6 +64,11 @@ function separateTouchingRings(rings) {
 function projectShape({ points, holes = [] }) {
   if (points.length < 3) {
     throw new AppError("split_shape_too_small", `points must have at least 3 items, received ${points.length}`);
+  }
+  const vertexCount = countVertices({ points, holes });
+  if (vertexCount > MAX_VERTEX_COUNT) {
+    const message = `vertexCount must be at most ${MAX_VERTEX_COUNT}, received ${vertexCount}`;
+    throw new AppError("split_too_many_points", message, { details: { limit: MAX_VERTEX_COUNT } });
   }
   if (hasSelfIntersection({ points, holes })) {
     throw new AppError("self_intersection", "shape has crossing edges");

@@ -6,6 +6,9 @@ export const BEARING_RANGE_DEG = { min: 0, max: 360 };
 export const SHARE_COUNT_RANGE = { min: 2, max: 50 };
 export const MAX_CELL_COUNT = 2000;
 
+/** The vertices of all rings together. A split blocks the UI, for a time that grows with their count. */
+export const MAX_VERTEX_COUNT = 20_000;
+
 /** A smaller cell is dropped, and a smaller share is refused. */
 export const MIN_CELL_AREA_M2 = 0.01;
 

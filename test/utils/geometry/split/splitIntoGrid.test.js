@@ -161,6 +161,14 @@ describe("cell limit", () => {
   });
 });
 
+test("refuses more than 20,000 vertices, counting those of holes, before it checks for crossings", () => {
+  const hole = Array(19_997).fill(SQUARE_100_M[0]);
+
+  const error = getSplitError({ points: SQUARE_100_M, holes: [hole] }, { cellSizeM: 50, rotationDeg: 0 });
+
+  expect(error).toMatchObject({ code: "split_too_many_points", details: { limit: 20_000 } });
+});
+
 test.each([
   ["self_intersection", [0, 2, 1, 3].map((index) => SQUARE_100_M[index])],
   ["split_shape_too_small", createSquare(0.05)],
