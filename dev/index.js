@@ -3,6 +3,7 @@ import { registerRootComponent } from "expo";
 import { use, useEffect, useState } from "react";
 import { useStore } from "zustand";
 import App from "../App";
+import { PremiumBanner } from "../src/components/premium/PremiumBanner";
 import { createPreviewPlatform } from "./createPreviewPlatform";
 import { loadFonts } from "./loadFonts";
 import { DevPanel } from "./panel/DevPanel";
@@ -36,7 +37,7 @@ function Preview() {
   function handleReady(app) {
     const addSampleData = () => loadSampleData(app).finally(() => app.queryClient.invalidateQueries());
     // The browser's console and Playwright reach the running app through window.preview.
-    window.preview = { ...app, simulation, loadSampleData: addSampleData };
+    window.preview = { ...app, simulation, PremiumBanner, loadSampleData: addSampleData };
     setPreview(window.preview);
   }
 

@@ -17,3 +17,7 @@ export function insertWalkFix(transaction, { lat, lng, accuracyM, timestampMs })
 export function deleteWalkFixes(transaction) {
   return transaction.runAsync("DELETE FROM walk_fixes", []);
 }
+
+export function deleteWalkFixesAfter(transaction, timestampMs) {
+  return transaction.runAsync("DELETE FROM walk_fixes WHERE timestamp_ms > ?", [timestampMs]);
+}

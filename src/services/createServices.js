@@ -31,7 +31,7 @@ export function createServices(platform) {
     tiles,
     offlineRegions,
     mapLayers: createMapLayerService({ platform, database, tiles }),
-    drafts: createDraftService({ platform, database }),
+    drafts: createDraftService({ database, library }),
     walks: createWalkService({ database }),
     location: createLocationService({ platform }),
     placeSearch: createPlaceSearchService({ platform }),

@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import { deleteWalkFixes, insertWalkFix, listWalkFixes } from "../db/walkFixRepository";
+import { deleteWalkFixes, deleteWalkFixesAfter, insertWalkFix, listWalkFixes } from "../db/walkFixRepository";
 
 /** Stores the fixes of the unfinished walk. Its operations run in the order of their calls. */
 export function createWalkService({ database }) {
@@ -26,6 +26,12 @@ export function createWalkService({ database }) {
       unsavedFixes.push(fix);
       return enqueue(writeFixes, unsavedFixes);
     },
+
+    deleteFixesAfter: (timestampMs) =>
+      enqueue(async () => {
+        await writeFixes(unsavedFixes);
+        await database.runTransaction((transaction) => deleteWalkFixesAfter(transaction, timestampMs));
+      }),
 
     deleteFixes() {
       unsavedFixes = [];

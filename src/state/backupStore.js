@@ -6,19 +6,20 @@ import { createPersistedStore } from "./createPersistedStore";
 
 const backupStateSchema = v.object({ lastBackupAt: v.nullable(timestampSchema) });
 
-export function createBackupStore({ services, storage, settings, queryClient, draft, tiles }) {
+export function createBackupStore({ services, storage, settings, queryClient, showError, draft, tiles }) {
   const { device, fileSystem } = services.platform;
   // A restore that is still cleaning up after a cancel would delete the photo files of the next one.
   const enqueueRestore = pLimit(1);
+
+  const applyPendingSettings = () =>
+    services.backup.applyPendingSettings(settings.getState().updateSettings).catch(showError);
 
   async function runRestore(backup, mode, task) {
     try {
       await tiles.getState().stopDownloads();
       const result = await services.backup.restoreBackup(backup, mode, task);
       queryClient.invalidateQueries();
-      if (mode === "replace") {
-        settings.getState().updateSettings(backup.data.settings);
-      }
+      await applyPendingSettings();
       await draft.getState().reload();
       return result;
     } finally {
@@ -31,7 +32,7 @@ export function createBackupStore({ services, storage, settings, queryClient, dr
 
     async initialize() {
       device.subscribeToAppState(() => deleteExpiredSharedFiles(fileSystem));
-      await deleteLeftoverTemporaryFiles(fileSystem);
+      await Promise.all([applyPendingSettings(), deleteLeftoverTemporaryFiles(fileSystem)]);
     },
 
     /** `title` heads the share sheet. Resolves with `{ missingPhotoCount }`. */

@@ -13,12 +13,19 @@ import { createSettingsStore } from "./settingsStore";
 import { createTileStore } from "./tileStore";
 import { createWalkStore } from "./walkStore";
 
-/** Returns `keyValueStorage` with failed writes sent to `showError`, because nothing awaits a store's writes. */
+/** Returns `keyValueStorage` with a `setItem` that calls `showError` and resolves with false instead of rejecting. */
 function reportWriteErrors(keyValueStorage, showError) {
   return {
     getItem: (key) => keyValueStorage.getItem(key),
-    setItem: (key, value) =>
-      keyValueStorage.setItem(key, value).catch((error) => showError(convertStorageError(error))),
+    async setItem(key, value) {
+      try {
+        await keyValueStorage.setItem(key, value);
+        return true;
+      } catch (error) {
+        showError(convertStorageError(error));
+        return false;
+      }
+    },
     removeItem: (key) => keyValueStorage.removeItem(key),
   };
 }
@@ -52,6 +59,6 @@ export function createStores(services) {
     mapView: createMapViewStore(dependencies),
     library: createLibraryStore(dependencies),
     searchHistory: createSearchHistoryStore(dependencies),
-    backup: createBackupStore({ ...dependencies, draft, walk, tiles }),
+    backup: createBackupStore({ ...dependencies, draft, tiles }),
   };
 }

@@ -8,6 +8,7 @@ export function createSettingsStore({ storage, locales }) {
   return createPersistedStore({ name: "settings", storage, schema: settingsSchema }, (set) => ({
     ...createDefaultSettings(locales),
 
+    /** Applies `changes` at once, and resolves with whether they were stored. */
     updateSettings: (changes) => set(changes),
 
     selectAreaUnit: (areaUnit) =>

@@ -26,6 +26,8 @@ const pickPoint = ({ lat, lng }) => ({ lat, lng });
 /**
  * Records a boundary by GPS. `phase` is "idle", "recording", "paused", or "interrupted" once the app has left the
  * foreground or was killed. The track stays here until `finishWalk` adds its corners to the draft.
+ * After a loss of signal, recording goes on, because the user may not be looking. `bridgedGapM` is then set until they
+ * accept the straight line with `dismissGap` or reject it with `revertToGapStart`.
  * `fixStatus` classifies the newest fix, and `cornerFixes` is an array while a corner is being averaged.
  */
 export function createWalkStore({ services, settings, draft, location, showError }) {
@@ -33,6 +35,8 @@ export function createWalkStore({ services, settings, draft, location, showError
   const classifyFix = createFixFilter();
   let track = null;
   let hasResumed = false;
+  let gapStartMs = null;
+  let isFinishing = false;
   let isWriteFailing = false;
   let releaseWatch = null;
 
@@ -40,7 +44,7 @@ export function createWalkStore({ services, settings, draft, location, showError
     ...NO_WALK,
     fixStatus: null,
     cornerFixes: null,
-    initialize,
+    initialize: () => loadTrack("interrupted"),
     finishWalk,
     discardWalk,
     // A resumed walk continues with a straight line from its last point.
@@ -49,6 +53,7 @@ export function createWalkStore({ services, settings, draft, location, showError
     pauseRecording: () => set({ phase: "paused" }),
     cancelCorner: () => set({ cornerFixes: null }),
     dismissGap: () => set({ bridgedGapM: null }),
+    revertToGapStart,
   }));
   const { getState: get, setState: set } = store;
 
@@ -72,7 +77,9 @@ export function createWalkStore({ services, settings, draft, location, showError
       const { lengthM } = measureEdge(lastFix, fix);
       if (lengthM > MIN_GAP_LENGTH_M) {
         haptics.playError();
-        set({ bridgedGapM: lengthM });
+        const { bridgedGapM } = get();
+        gapStartMs = bridgedGapM === null ? lastFix.timestampMs : gapStartMs;
+        set({ bridgedGapM: (bridgedGapM ?? 0) + lengthM });
       }
     }
     hasResumed = false;
@@ -130,40 +137,47 @@ export function createWalkStore({ services, settings, draft, location, showError
     return hasAccess;
   }
 
-  function resetWalk() {
+  function discardWalk() {
     track = null;
     set(NO_WALK);
-  }
-
-  function discardWalk() {
-    resetWalk();
     return services.walks.deleteFixes();
   }
 
   /** Resolves with true once the corners are in the draft. The walk is kept when it is too short or the draft refuses it. */
   async function finishWalk() {
-    const { kind, appendVertices, flushDraft } = draft.getState();
+    if (isFinishing) {
+      return false;
+    }
+    const { kind, appendWalk } = draft.getState();
     const { points = [], accuracyM } = track?.buildOutline({ canClose: kind === "area" }) ?? {};
     if (points.length === 0) {
       throw new AppError("walk_too_short", "the track has not left its first position");
     }
-    if (!appendVertices(points, { source: "gps", accuracyM })) {
-      set({ phase: "paused" });
-      return false;
+    set({ phase: "paused" });
+    isFinishing = true;
+    const isAppended = await appendWalk(points, accuracyM).finally(() => (isFinishing = false));
+    if (isAppended) {
+      // Fixes that were still waiting for their write are not in the draft's transaction.
+      await discardWalk().catch(showError);
     }
-    resetWalk();
-    await flushDraft();
-    await services.walks.deleteFixes();
-    return true;
+    return isAppended;
   }
 
-  async function initialize() {
+  async function loadTrack(phase) {
     const fixes = await services.walks.listFixes();
     track = null;
     fixes.forEach(extendTrack);
     if (track) {
-      set({ phase: "interrupted", ...describeTrack(fixes.at(-1)) });
+      set({ phase, ...describeTrack(fixes.at(-1)) });
     }
+  }
+
+  /** Pauses, and removes everything that was recorded from the first unanswered gap on. */
+  async function revertToGapStart() {
+    set({ phase: "paused" });
+    await services.walks.deleteFixesAfter(gapStartMs);
+    set({ bridgedGapM: null, settledPoints: [] });
+    await loadTrack("paused");
   }
 
   store.subscribe(({ phase, cornerFixes }) => {

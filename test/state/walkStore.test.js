@@ -84,6 +84,34 @@ test("a stretch without signal is reported, and recording goes on", async () => 
   expect(getWalk()).toMatchObject({ phase: "recording", bridgedGapM: expect.closeTo(100, 0) });
 });
 
+test("reverting to the start of a gap removes what followed it, so the missed stretch can be walked", async () => {
+  const { platform, getWalk, getDraft } = await startRecording();
+  emitWalk(platform, [SOUTH_WEST, SOUTH_EAST]);
+  emitWalk(platform, [NORTH_WEST, offsetPoint(-80, 50)], { delayS: 75 });
+  emitWalk(platform, [offsetPoint(-80, 0), offsetPoint(-80, -20)], { delayS: 75 });
+
+  await getWalk().revertToGapStart();
+
+  expect(getWalk()).toMatchObject({
+    phase: "paused",
+    bridgedGapM: null,
+    lastFix: { lat: expect.closeTo(SOUTH_EAST.lat, 6) },
+  });
+  await getWalk().startRecording();
+  emitWalk(platform, FULL_LAP.slice(1), { delayS: 200 });
+  await getWalk().finishWalk();
+  expectHectare(getDraft().points);
+});
+
+test("a double press on Finish adds the corners once", async () => {
+  const { platform, getWalk, getDraft } = await startRecording();
+  emitWalk(platform, FULL_LAP);
+
+  await Promise.all([getWalk().finishWalk(), getWalk().finishWalk()]);
+
+  expectHectare(getDraft().points);
+});
+
 test("leaving the foreground interrupts the walk until the user resumes it", async () => {
   const { platform, getWalk } = await startRecording();
   emitWalk(platform, [SOUTH_WEST, SOUTH_EAST]);

@@ -1,5 +1,6 @@
 import { countLibraryContents } from "../../db/backupQueries";
 import { LIBRARY_DATABASE_NAME } from "../../db/libraryDatabase";
+import { deletePendingSettings, getPendingSettings } from "../../db/pendingSettingsRepository";
 import { AppError } from "../../utils/AppError";
 import { DATA_FILE_NAME, FORMAT_NAME, FORMAT_VERSION, pickValidSettings } from "../../utils/backup/backupFormat";
 import { scaleProgress } from "../../utils/scaleProgress";
@@ -107,6 +108,14 @@ export function createBackupService({ platform, database, photos }) {
     },
 
     restoreBackup: (backup, mode, task = {}) => restoreBackup({ fileSystem, database, photos }, backup, mode, task),
+
+    /** Hands a committed restore's settings to `storeSettings`, and deletes them once that resolves with true. */
+    async applyPendingSettings(storeSettings) {
+      const settings = await getPendingSettings(database);
+      if (settings && (await storeSettings(pickValidSettings(settings)))) {
+        await database.runTransaction(deletePendingSettings);
+      }
+    },
 
     closeBackup: (backup) => deleteTemporaryFile(fileSystem, backup.uri),
   };

@@ -3,6 +3,7 @@ import { listFolderRecords, upsertFolders } from "../../db/folderRepository";
 import { deleteAllMapLayers, listMapLayers, upsertMapLayer } from "../../db/mapLayerRepository";
 import { listMeasurementVersions, upsertMeasurements } from "../../db/measurementRepository";
 import { deleteRegionsExcept, insertRegionIfMissing, listRegionRecords } from "../../db/offlineRegionRepository";
+import { setPendingSettings } from "../../db/pendingSettingsRepository";
 import { upsertPhotos } from "../../db/photoRepository";
 import { deleteAllProjects, listProjectRecords, upsertProjects } from "../../db/projectRepository";
 import { findSplit, upsertSplit } from "../../db/splitRepository";
@@ -80,6 +81,10 @@ export async function restoreRecords(transaction, data, mode, task) {
     );
   }
   const local = await listLocalRecords(transaction);
+  // An empty library is a new phone's. Without the settings, it would show areas in another local size of the unit.
+  if (local.projects.length === 0) {
+    await setPendingSettings(transaction, data.settings);
+  }
   const records = { ...planMerge(data, local), photos: data.photos };
   await writeRecords(transaction, records, task);
   const splitCount = await mergeSplits(transaction, data.splits, task.passCheckpoint);

@@ -27,8 +27,11 @@ function createRecord(input, timestamp) {
 }
 
 export function createMeasurementCommands(database, photos) {
-  /** Stores all of `inputs` or none. One without `folderId` goes to the default folder, named by its `defaultNames`. */
-  function createMeasurements(inputs, { signal, onProgress } = {}) {
+  /**
+   * Stores all of `inputs` or none. One without `folderId` goes to the default folder, named by its `defaultNames`.
+   * `beforeCommit(transaction)` adds the caller's own writes.
+   */
+  function createMeasurements(inputs, { signal, onProgress, beforeCommit } = {}) {
     return database.runTransaction(async (transaction) => {
       const passCheckpoint = createCheckpoint(signal);
       const timestamp = new Date().toISOString();
@@ -45,6 +48,7 @@ export function createMeasurementCommands(database, photos) {
         onProgress?.(measurements.length / inputs.length);
       }
       await passCheckpoint();
+      await beforeCommit?.(transaction);
       return measurements;
     });
   }
@@ -52,13 +56,13 @@ export function createMeasurementCommands(database, photos) {
   return {
     createMeasurements,
 
-    async createMeasurement(input) {
-      const [measurement] = await createMeasurements([input]);
+    async createMeasurement(input, options) {
+      const [measurement] = await createMeasurements([input], options);
       return measurement;
     },
 
     /** `shape` is `{ points, holes, kind?, source?, accuracyM?, figures? }`. Resolves with the record. */
-    updateMeasurementShape: (id, shape) =>
+    updateMeasurementShape: (id, shape, { beforeCommit } = {}) =>
       database.runTransaction(async (transaction) => {
         const stored = requireRecord(await measurementRepository.getMeasurement(transaction, id), "measurement", id);
         const changes = omitBy(pick(shape, SHAPE_FIELDS), isUndefined);
@@ -66,6 +70,7 @@ export function createMeasurementCommands(database, photos) {
         const { areaM2, perimeterM } = shape.figures ?? measureShape(fields);
         const measurement = { ...stored, ...fields, areaM2, perimeterM, updatedAt: new Date().toISOString() };
         await measurementRepository.upsertMeasurements(transaction, [measurement]);
+        await beforeCommit?.(transaction);
         return measurement;
       }),
 

@@ -1,4 +1,4 @@
-import { debounce, pick } from "es-toolkit";
+import { debounce, noop, pick } from "es-toolkit";
 import { createStore } from "zustand";
 import { countVertices, EMPTY_DRAFT, pickDraft } from "../../utils/draftEdits";
 import { analyzeShape, EMPTY_ANALYSIS, summarizeAnalysis } from "../../utils/geometry/shapeAnalysis";
@@ -19,6 +19,13 @@ function isLarge(draft) {
 function pickSession(state) {
   const session = pick(state, Object.keys(EMPTY_SESSION));
   return state.drag ? { ...session, ...state.drag.startDraft, analysis: state.drag.startAnalysis } : session;
+}
+
+const getSlot = ({ editing }) => (editing ? "edit" : "drawing");
+
+function createDraftRecord(state) {
+  const session = pickSession(state);
+  return { ...pickDraft(session), ...pick(session, ["analysis", "editing"]) };
 }
 
 function createShapeInput(state) {
@@ -44,9 +51,7 @@ export function createDraftStore({ services, showError }) {
       flushDraftLater.cancel();
       if (hasUnwrittenChanges) {
         hasUnwrittenChanges = false;
-        const { editing, analysis, ...session } = pickSession(get());
-        const record = { ...pickDraft(session), analysis, editing };
-        pendingWrite = drafts.writeDraft(editing ? "edit" : "drawing", record).catch((error) => {
+        pendingWrite = drafts.writeDraft(getSlot(get()), createDraftRecord(get())).catch((error) => {
           hasUnwrittenChanges = true;
           showError(error);
         });
@@ -76,6 +81,8 @@ export function createDraftStore({ services, showError }) {
         await drafts.deleteDraft("edit").catch(showError);
       }
     }
+
+    const unpersistedEdits = createEditActions({ set, get, showError, persistDraft: noop });
 
     return {
       ...EMPTY_SESSION,
@@ -118,27 +125,40 @@ export function createDraftStore({ services, showError }) {
         showSession({ ...draft, analysis, editing }, pickSession(get()));
       },
 
+      /** Moves a walk's corners into the draft. Resolves with false, and shows why, when the edit or its write fails. */
+      async appendWalk(points, accuracyM) {
+        if (!unpersistedEdits.appendVertices(points, { source: "gps", accuracyM })) {
+          return false;
+        }
+        try {
+          await drafts.writeWalkedDraft(getSlot(get()), createDraftRecord(get()));
+          return true;
+        } catch (error) {
+          unpersistedEdits.undoEdit();
+          set({ redoStack: [] });
+          showError(error);
+          return false;
+        }
+      },
+
       /** Saves the shape as a new measurement with `details` such as its name, and resolves with that measurement. */
       async saveAsNew(details) {
-        const { kind, editing } = get();
-        const measurement = await library.createMeasurement({ ...createShapeInput(get()), ...details });
-        if (editing) {
-          await stopEditing();
-        } else {
-          showSession({ kind });
-          persistDraft();
-          await flushDraft();
-        }
+        const state = get();
+        // A delayed write must not follow the transaction that deletes the draft.
+        flushDraft();
+        const measurement = await drafts.saveAsMeasurement(getSlot(state), { ...createShapeInput(state), ...details });
+        showSession(state.editing ? state.suspendedSession : { kind: state.kind });
         return measurement;
       },
 
       /** Updates the edited measurement. Rejects with "measurement_not_found", keeping the edit, when it was deleted. */
       async saveEdit() {
-        const { editing } = get();
+        const { editing, suspendedSession } = get();
         if (editing.isChanged) {
-          await library.updateMeasurementShape(editing.measurementId, createShapeInput(get()));
+          flushDraft();
+          await drafts.saveEdit(editing.measurementId, createShapeInput(get()));
         }
-        await stopEditing();
+        showSession(suspendedSession);
       },
     };
   });
