@@ -2,6 +2,10 @@ const { defineConfig } = require("@playwright/test");
 const which = require("which");
 
 const PORT = Number(process.env.PREVIEW_PORT ?? 8099);
+const BASE_URL = `http://127.0.0.1:${PORT}`;
+// PREVIEW_SERVER=dev tests what `npm run dev` serves instead of the export, which is bundled and styled differently.
+const SERVER_COMMAND =
+  process.env.PREVIEW_SERVER === "dev" ? `npm run dev -- --port ${PORT}` : `node dev/server/serveExport.js ${PORT}`;
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 
 function findChromium() {
@@ -17,9 +21,9 @@ module.exports = defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",
-  webServer: { command: `node dev/server/serveExport.js ${PORT}`, url: `http://127.0.0.1:${PORT}` },
+  webServer: { command: SERVER_COMMAND, url: BASE_URL, env: { BROWSER: "none" } },
   use: {
-    baseURL: `http://127.0.0.1:${PORT}`,
+    baseURL: BASE_URL,
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: "en-AU",

@@ -1,3 +1,4 @@
+const path = require("node:path");
 const { COLORS, MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET_SIZE, RADII } = require("./src/utils/theme");
 
 const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 28, 32, 40, 48];
@@ -8,7 +9,7 @@ function createFontSize(sizePt, lineHeightPt, letterSpacing = "0px") {
 
 // Only text is sized in rem, so that a larger root font size in the preview scales what a phone's text size scales.
 module.exports = {
-  content: { relative: true, files: ["./App.js", "./src/**/*.js", "./dev/*.js", "./dev/!(node_modules|dist)/**/*.js"] },
+  content: ["App.js", "src/**/*.js", "dev/*.js"].map((pattern) => path.join(__dirname, pattern)),
   presets: [require("nativewind/preset")],
   darkMode: "class",
   theme: {

@@ -4,6 +4,7 @@ module.exports = {
   name: "Hektami preview",
   slug: "hektami-preview",
   version,
+  userInterfaceStyle: "light",
   platforms: ["web"],
   web: { output: "single" },
 };

@@ -16,7 +16,7 @@ function readExportedJson(relativePath) {
 
 for (const platform of ["android", "ios"]) {
   const { bundle, assets } = readExportedJson("metadata.json").fileMetadata[platform];
-  const { sources } = readExportedJson(`${bundle}.map`);
+  const { sources, sourcesContent } = readExportedJson(`${bundle}.map`);
   if (!sources.some((source) => /^\/?src\/platform\/map\/MapSurface\.js$/.test(source))) {
     throw new Error(
       `${platform} source map does not list src/platform/map/MapSurface.js, so its paths cannot be checked`,
@@ -25,6 +25,10 @@ for (const platform of ["android", "ios"]) {
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
   if (developmentSources.length > 0) {
     throw new Error(`${platform} bundle contains development code: ${developmentSources.join(", ")}`);
+  }
+  const styleSheet = sourcesContent[sources.findIndex((source) => source.endsWith(`.cache/${platform}.js`))];
+  if (!styleSheet?.includes("rounded-panel")) {
+    throw new Error(`${platform} bundle lacks NativeWind's compiled styles`);
   }
   const assetSize = formatFileSizes(assets.map((asset) => asset.path));
   console.log(`${platform}: no development code; bytecode ${formatFileSizes([bundle])}, assets ${assetSize}`);

@@ -13,7 +13,6 @@ function createMetroConfig(projectRoot) {
   });
   return withNativeWind(config, {
     input: path.join(REPOSITORY_ROOT, "global.css"),
-    configPath: path.join(REPOSITORY_ROOT, "tailwind.config.js"),
     // NativeWind's default is 14 on a phone, which would make text smaller than in the preview.
     inlineRem: 16,
     disableTypeScriptGeneration: true,

@@ -1,4 +1,4 @@
-import "leaflet/dist/leaflet.css";
+import "./leaflet.css";
 import { toJpeg } from "html-to-image";
 import L from "leaflet";
 import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef } from "react";
