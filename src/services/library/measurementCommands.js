@@ -66,7 +66,8 @@ export function createMeasurementCommands(database, photos) {
       database.runTransaction(async (transaction) => {
         const stored = requireRecord(await measurementRepository.getMeasurement(transaction, id), "measurement", id);
         const changes = omitBy(pick(shape, SHAPE_FIELDS), isUndefined);
-        const fields = parseInput(measurementInputSchema, { ...stored, holes: [], ...changes });
+        const roofPitchDeg = shape.kind === "line" ? null : stored.roofPitchDeg;
+        const fields = parseInput(measurementInputSchema, { ...stored, holes: [], roofPitchDeg, ...changes });
         const { areaM2, perimeterM } = shape.figures ?? measureShape(fields);
         const measurement = { ...stored, ...fields, areaM2, perimeterM, updatedAt: new Date().toISOString() };
         await measurementRepository.upsertMeasurements(transaction, [measurement]);

@@ -12,9 +12,9 @@ const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 export function normalizeAngleText(text) {
   // The marks are replaced first, because NFKC turns º into o, and ˚ and ´ into a space with a combining mark.
   return text
-    .replace(/[º˚*]/g, "°")
-    .replace(/[´`‘’ʹʼ′]/g, "'")
-    .replace(/''|[“”„ʺ″]/g, '"')
+    .replace(/[º˚*度도]/g, "°")
+    .replace(/[´`‘’ʹʼ′分분]/g, "'")
+    .replace(/''|[“”„ʺ″秒초]/g, '"')
     .normalize("NFKC")
     .replace(INVISIBLE_CHARACTERS, "")
     .replace(/[−‐‒–—]/g, "-")

@@ -8,6 +8,15 @@ const AXIS_LABELS = [
   [/\b(LATITUDE|LAT)\b\.? ?[:=]? ?/g, "Y"],
   [/\b(LONGITUDE|LONG|LNG|LON)\b\.? ?[:=]? ?/g, "X"],
 ];
+// Hemispheres in Chinese, Japanese, Korean and Indonesian. "O" is left out: it is east in German and west in Spanish.
+const HEMISPHERE_WORDS = [
+  [/北[緯纬]|북위|(?<![A-Z])(?:LU|NORTH)\b/g, "N"],
+  [/南[緯纬]|남위|(?<![A-Z])(?:LS|SOUTH)\b/g, "S"],
+  [/東[経經]|东经|동경|(?<![A-Z])(?:BT|EAST)\b/g, "E"],
+  [/西[経經经]|서경|(?<![A-Z])(?:BB|WEST)\b/g, "W"],
+];
+// Vietnamese writes B (bắc) and Đ (đông). Only this pair is read, because its N (nam) is south.
+const VIETNAMESE_HEMISPHERES = [/^([^A-Z]+)B([^A-Z]+)Đ$/, "$1N$2E"];
 const COMPONENT_PATTERN = /^([XY]?)([NSEW]?) ?([+-]?)(\d[^A-Z]*?) ?([NSEW]?)$/;
 const HEMISPHERE_AXES = { N: "Y", S: "Y", E: "X", W: "X" };
 
@@ -56,7 +65,7 @@ function combineComponents(first, second) {
 function listSplits(text) {
   const splits = [];
   for (let index = 1; index < text.length; index++) {
-    if (/[,;/ ]/.test(text[index])) {
+    if (/[,;/ 、]/.test(text[index])) {
       splits.push([text.slice(0, index), text.slice(index + 1)]);
     } else if (/[NSEW]/.test(text[index - 1] + text[index])) {
       splits.push([text.slice(0, index), text.slice(index)]);
@@ -67,7 +76,9 @@ function listSplits(text) {
 
 /** Returns the point of a pair of angles, or null when the text has no valid reading or more than one. */
 export function parseLatLng(text) {
-  const unbracketedText = normalizeAngleText(text).replace(/^\((.*)\)$/, "$1");
+  const unbracketedText = normalizeAngleText(text)
+    .replace(/[.,;。]$/, "")
+    .replace(/^\((.*)\)$/, "$1");
   // Some countries' surveys call the northing X, so a typed X or Y is not taken for an axis.
   if (unbracketedText.length > MAX_TEXT_LENGTH || /[XY]/.test(unbracketedText)) {
     return null;
@@ -76,7 +87,10 @@ export function parseLatLng(text) {
   if (parseComponent(unbracketedText)) {
     return null;
   }
-  const labelledText = AXIS_LABELS.reduce((result, [label, axis]) => result.replace(label, axis), unbracketedText);
+  const labelledText = [...AXIS_LABELS, ...HEMISPHERE_WORDS, VIETNAMESE_HEMISPHERES].reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    unbracketedText,
+  );
   const readings = listSplits(labelledText)
     .map(([first, second]) => combineComponents(parseComponent(first), parseComponent(second)))
     .filter(Boolean);

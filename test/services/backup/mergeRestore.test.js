@@ -81,6 +81,14 @@ describe("between phones that began apart", () => {
   });
 });
 
+test("an empty library takes the backup's settings", async () => {
+  firstPhone.stores.settings.getState().setLocalUnitSize("sao", 500);
+
+  await restoreBackupBytes(secondPhone, await createBackupBytes(firstPhone), "merge");
+
+  expect(secondPhone.stores.settings.getState().unitSizes).toEqual({ sao: 500 });
+});
+
 describe("between copies of one library", () => {
   beforeEach(async () => restoreBackupBytes(secondPhone, await createBackupBytes(firstPhone), "replace"));
 
