@@ -1,4 +1,4 @@
-import { Text } from "react-native";
+import { Platform, Text } from "react-native";
 import { mergeClassNames } from "./mergeClassNames";
 
 export const MAX_FONT_SCALE = 1.5;
@@ -16,11 +16,14 @@ const VARIANT_CLASS_NAMES = {
 
 /** All text in the app. `isTabular` gives digits equal widths, for columns and for figures that change. */
 export function AppText({ variant = "body", isTabular = false, className, style, ...textProps }) {
+  // Unlike View, React Native's Text does not map aria-live to Android's live region.
+  const isLiveRegion = Platform.OS === "android" && textProps["aria-live"] === "polite";
   return (
     <Text
       className={mergeClassNames("font-inter text-ink", VARIANT_CLASS_NAMES[variant], className)}
       style={[isTabular && TABULAR_STYLE, style]}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...(isLiveRegion && { accessibilityLiveRegion: "polite" })}
       {...textProps}
     />
   );

@@ -20,7 +20,18 @@ function getAppearance(variant, isDisabled) {
   return { className: variant === "plain" ? VARIANTS.plain.className : "bg-ink/10", color: COLORS.secondary };
 }
 
-export function Button({ label, icon, variant = "primary", isDisabled = false, isBusy = false, className, ...props }) {
+/** `isCompact` drops the icon and takes the next smaller text size, for a crowded row. */
+export function Button({
+  label,
+  icon,
+  variant = "primary",
+  isCompact = false,
+  isDisabled = false,
+  isBusy = false,
+  className,
+  ...props
+}) {
+  const compactClassName = variant === "plain" ? "text-caption" : "text-body";
   const appearance = getAppearance(variant, isDisabled);
   return (
     <TapTarget
@@ -36,10 +47,10 @@ export function Button({ label, icon, variant = "primary", isDisabled = false, i
       {...props}
     >
       {isBusy && <ActivityIndicator color={appearance.color} />}
-      {!isBusy && icon && <Icon name={icon} size={20} color={appearance.color} />}
+      {!isBusy && !isCompact && icon && <Icon name={icon} size={20} color={appearance.color} />}
       <AppText
         variant={variant === "plain" ? "label" : "row"}
-        className="shrink text-center"
+        className={mergeClassNames("shrink text-center", isCompact && compactClassName)}
         style={{ color: appearance.color }}
       >
         {label}

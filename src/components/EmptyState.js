@@ -4,6 +4,8 @@ import { applyOpacity, COLORS, ICON_COLORS, SHADOWS } from "../utils/theme";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
+import { IconTile } from "./IconTile";
+import { useIsShortScreen } from "./useIsShortScreen";
 
 const PLOT_CORNERS = [
   [22, 26],
@@ -37,9 +39,14 @@ function PlotIllustration({ icon, color }) {
 
 /** An illustration, one sentence and the action that fills the screen. `action` holds a Button's props. */
 export function EmptyState({ icon, tint = "blue", title, message, action, children }) {
+  const isShortScreen = useIsShortScreen();
   return (
-    <View className="grow items-center justify-center gap-4 px-4 py-8">
-      <PlotIllustration icon={icon} color={ICON_COLORS[tint]} />
+    <View className={`grow items-center justify-center ${isShortScreen ? "gap-3 p-2" : "gap-4 px-4 py-8"}`}>
+      {isShortScreen ? (
+        <IconTile name={icon} tint={tint} size={64} />
+      ) : (
+        <PlotIllustration icon={icon} color={ICON_COLORS[tint]} />
+      )}
       <View className="max-w-[320px] gap-1">
         {title && (
           <AppText role="heading" variant="heading" className="text-center">

@@ -10,15 +10,17 @@ import { ProgressBar } from "./ProgressBar";
 export function ProgressCard({ label, progress, onCancel }) {
   const { t } = useLocalizer();
   return (
-    <Card className="gap-2 pt-2">
-      <View className="min-h-touch flex-row items-center gap-3">
+    <Card className="gap-2">
+      <View className="flex-row items-center gap-3">
         <ActivityIndicator color={COLORS.accent} />
         <AppText variant="label" aria-live="polite" className="flex-1">
           {label}
         </AppText>
-        {onCancel && <Button variant="plain" label={t("common.cancel")} onPress={onCancel} />}
       </View>
       {progress !== undefined && <ProgressBar label={label} progress={progress} />}
+      {onCancel && (
+        <Button variant="plain" className="-mb-3 -mt-1 self-end" label={t("common.cancel")} onPress={onCancel} />
+      )}
     </Card>
   );
 }

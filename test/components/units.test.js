@@ -37,6 +37,24 @@ test("a local size of sào changes mẫu with it", async () => {
   expect(await screen.findByRole("radio", { name: "Mẫu, 5,000 m² · Central Vietnam, 2.00" })).toBeOnTheScreen();
 });
 
+test("the first use of a varying unit asks for its local size", async () => {
+  const { stores } = await openUnitPicker();
+
+  await pressControl(/^Sào,/, "radio");
+  await pressControl(/^500 m²/, "radio");
+
+  expect(stores.settings.getState()).toMatchObject({ areaUnit: "sao", unitSizes: { sao: 500 } });
+});
+
+test("a varying unit whose local size is known is selected in one tap", async () => {
+  const { stores } = await openUnitPicker();
+  await act(async () => stores.settings.getState().setLocalUnitSize("sao", 500));
+
+  await pressControl(/^Mẫu,/, "radio");
+
+  expect(screen.queryByText("Size of one sào")).toBeNull();
+});
+
 test("a typed local size accepts a decimal comma", async () => {
   await openUnitPicker();
   await typeSaoSize("497,5");

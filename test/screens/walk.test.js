@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { createTestPlatform } from "../fakes/createTestPlatform";
 import { createFakeLocation } from "../fakes/fakeLocation";
 import { findMap, pressControl, renderApp } from "../support/renderApp";
@@ -81,6 +81,33 @@ test.each([
   await pressControl(choice);
 
   expect([stores.walk.getState().phase, getPoints().length]).toEqual([expectedPhase, expectedPointCount]);
+});
+
+test.each([
+  [/^Go on from here/, "recording", 80],
+  [/^Go back first/, "paused", 30],
+])("after a loss of signal, %s leaves the walk %s at %d m", async (choice, expectedPhase, expectedDistanceM) => {
+  const { stores, walk } = await openWalkMode();
+  await pressControl("Start");
+  await walk([offsetPoint(0, 0), offsetPoint(30, 0)]);
+  await walk([offsetPoint(80, 0)], { delayS: 60, stopDurationS: 10 });
+  expect(screen.getByText(/GPS was lost for 50.0 m/)).toBeOnTheScreen();
+
+  await pressControl(choice);
+
+  await waitFor(() => expect(stores.walk.getState().distanceM).toBeCloseTo(expectedDistanceM, -1));
+  expect(stores.walk.getState()).toMatchObject({ phase: expectedPhase, bridgedGapM: null });
+});
+
+test("Save takes the main button's position from Start once the shape is complete", async () => {
+  const { stores } = await openWalkMode();
+  const listLabels = () =>
+    screen.getAllByRole("button", { name: /^(Start|Save)$/ }).map(({ props }) => props.accessibilityLabel);
+  expect(listLabels()).toEqual(["Start", "Save"]);
+
+  await act(async () => stores.draft.getState().appendVertices(SQUARE));
+
+  expect(listLabels()).toEqual(["Save", "Start"]);
 });
 
 test("discarding a walk asks first", async () => {

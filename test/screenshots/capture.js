@@ -1,4 +1,5 @@
 import { openPreview, test as previewTest, setSimulation, updateSettings } from "../e2e/preview";
+import { findTextOverflows } from "./textOverflow";
 
 const DEVICES = {
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
@@ -24,7 +25,12 @@ export const test = previewTest.extend({
   },
 });
 
+/** Also logs the text that overflows. It does not fail, because a list truncates a long name by design. */
 export async function captureScreen(page, name) {
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png` });
+  const overflows = await findTextOverflows(page);
+  if (overflows.length > 0) {
+    console.warn(`${name}: ${overflows.join("; ")}`);
+  }
 }

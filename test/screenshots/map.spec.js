@@ -1,5 +1,5 @@
 import { chooseTool, getVertexHandle, holdAndMove, showCamera, tapOffsets } from "../e2e/mapActions";
-import { loadSampleData, navigateTo, pressByKey, updateSettings } from "../e2e/preview";
+import { loadSampleData, navigateTo, pressByKey, translate, updateSettings } from "../e2e/preview";
 import { captureScreen, test } from "./capture";
 
 const FIELD_OFFSETS = [
@@ -55,6 +55,18 @@ test("drawing and saving", async ({ page }) => {
   await pressByKey(page, "common.save");
   await pressByKey(page, "common.save");
   await captureScreen(page, "map-save");
+});
+
+test("unit picker", async ({ page }) => {
+  await tapScaledOffsets(page, FIELD_OFFSETS);
+  await updateSettings(page, { areaUnit: "hectare" });
+  await pressByKey(page, "unitPicker.change", { values: { unit: await translate(page, "units.symbols.hectare") } });
+  await captureScreen(page, "map-unit-picker");
+
+  await page
+    .getByRole("heading", { name: await translate(page, "units.groups.southeastAsia") })
+    .evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, "map-unit-picker-regional");
 });
 
 test("exclusions", async ({ page }) => {

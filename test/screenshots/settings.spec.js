@@ -32,3 +32,10 @@ test("local unit size", async ({ page }) => {
   await pressByKey(page, "common.close");
   await captureScreen(page, "discard-dialog");
 });
+
+test("crash", async ({ page }) => {
+  // Split throws during render without its route params.
+  await navigateTo(page, "Split");
+  await page.getByText(await translate(page, "crash.title")).waitFor();
+  await captureScreen(page, "crash");
+});

@@ -1,4 +1,4 @@
-import { ScrollView, View } from "react-native";
+import { Keyboard, ScrollView, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,6 +13,8 @@ import { useOverlayTransition } from "./OverlayHost";
 
 const DISMISS_DRAG_DISTANCE = 80;
 const SLIDE_DISTANCE = 120;
+// Keeps the title of a full-height sheet below a toast.
+const TOP_MARGIN = 36;
 const FRAME_STYLE = { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center", flexShrink: 1 };
 
 /**
@@ -28,6 +30,7 @@ export function Sheet({ title, subtitle, footer, hasUnsavedInput = false, isScro
   const dragOffset = useSharedValue(0);
 
   function confirmDiscard() {
+    Keyboard.dismiss();
     return openOverlay(Dialog, {
       title: t("common.discard.title"),
       confirmLabel: t("common.discard.confirm"),
@@ -62,7 +65,7 @@ export function Sheet({ title, subtitle, footer, hasUnsavedInput = false, isScro
     <>
       <Backdrop onDismiss={dismissSheet} />
       <KeyboardAvoider pointerEvents="box-none" keyboardVerticalOffset={-insets.bottom}>
-        <View pointerEvents="box-none" className="flex-1 justify-end" style={{ paddingTop: insets.top + 24 }}>
+        <View pointerEvents="box-none" className="flex-1 justify-end" style={{ paddingTop: insets.top + TOP_MARGIN }}>
           <Animated.View style={[FRAME_STYLE, slideStyle]}>
             <View
               role="dialog"
@@ -91,13 +94,13 @@ export function Sheet({ title, subtitle, footer, hasUnsavedInput = false, isScro
                 </View>
               </GestureDetector>
               {isScrollable ? (
-                <ScrollView contentContainerClassName="gap-3 px-4 pb-4 pt-1" keyboardShouldPersistTaps="handled">
+                <ScrollView contentContainerClassName="gap-3 px-4 pb-3 pt-1" keyboardShouldPersistTaps="handled">
                   {children}
                 </ScrollView>
               ) : (
                 children
               )}
-              {footer && <View className="gap-2 px-4 pb-3">{footer}</View>}
+              {footer && <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>}
             </View>
           </Animated.View>
         </View>

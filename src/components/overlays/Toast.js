@@ -4,19 +4,21 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { useLocalizer, usePlatform, useStores } from "../../state/AppContext";
-import { MAX_CONTENT_WIDTH, SHADOWS } from "../../utils/theme";
+import { COLORS, MAX_CONTENT_WIDTH, SHADOWS } from "../../utils/theme";
 import { AppText } from "../AppText";
-import { Button } from "../Button";
 import { Icon } from "../Icon";
+import { IconButton } from "../IconButton";
+import { TapTarget } from "../TapTarget";
 import { TONES } from "../tones";
 
 const CONFIRMATION_DURATION_MS = 2500;
 const READING_DURATION_MS = 7000;
-const TOP_MARGIN = 8;
+const TOP_MARGIN = 6;
+const FRAME_STYLE = { width: "100%", maxWidth: MAX_CONTENT_WIDTH };
 
 function ToastCard({ toast, onHide }) {
   const { haptics } = usePlatform();
-  const { formatError } = useLocalizer();
+  const { t, formatError } = useLocalizer();
   const { tone, action } = toast;
   const message = toast.message ?? formatError(toast.error);
   const opacity = useSharedValue(0);
@@ -38,19 +40,43 @@ function ToastCard({ toast, onHide }) {
   }
 
   return (
-    <Animated.View pointerEvents={action ? "auto" : "none"} style={[{ maxWidth: MAX_CONTENT_WIDTH }, fadeStyle]}>
-      <View role="alert" className="flex-row gap-2 rounded-card bg-card px-4 py-3" style={SHADOWS.floating}>
-        <Icon name={TONES[tone].icon} color={TONES[tone].color} />
-        <View className="shrink items-start">
-          <AppText variant="label">{message}</AppText>
-          {action && <Button variant="plain" className="-mb-2.5 px-0" label={action.label} onPress={handleAction} />}
+    <Animated.View pointerEvents={action ? "auto" : "none"} style={[FRAME_STYLE, fadeStyle]}>
+      <View
+        role="alert"
+        className="min-h-[52px] flex-row items-center gap-2.5 rounded-card px-3.5 py-1.5"
+        style={[SHADOWS.floating, { backgroundColor: TONES[tone].color }]}
+      >
+        <Icon name={TONES[tone].icon} color={COLORS.white} />
+        <View className="flex-1 items-start">
+          <AppText variant="label" className="text-[0.875rem] leading-[1.1875rem] text-white">
+            {message}
+          </AppText>
+          {action && (
+            <TapTarget aria-label={action.label} className="-mb-1 min-h-touch justify-center" onPress={handleAction}>
+              <AppText className="font-bold text-white underline">{action.label}</AppText>
+            </TapTarget>
+          )}
         </View>
+        {action && (
+          <IconButton
+            variant="plain"
+            icon="close"
+            color={COLORS.white}
+            className="-mx-2.5 self-start"
+            label={t("common.close")}
+            onPress={onHide}
+          />
+        )}
       </View>
     </Animated.View>
   );
 }
 
-/** Shows the overlay store's toast level with the top bar, clear of the keyboard and of the controls at the bottom. */
+/**
+ * Shows the overlay store's toast over the top bar, clear of the keyboard and of the controls at the bottom. Two lines
+ * fit above a screen's title, and the tone's solid colour sets it apart from the white content. It passes touches to
+ * the bar unless it has an action.
+ */
 export function Toast() {
   const { overlays } = useStores();
   const toast = useStore(overlays, (state) => state.toast);
@@ -61,7 +87,7 @@ export function Toast() {
   return (
     <View
       pointerEvents="box-none"
-      className="absolute left-4 right-4 items-center"
+      className="absolute left-2.5 right-2.5 items-center"
       style={{ top: insets.top + TOP_MARGIN }}
     >
       <ToastCard key={toast.id} toast={toast} onHide={overlays.getState().hideToast} />

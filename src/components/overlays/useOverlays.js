@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import { Keyboard } from "react-native";
 import { useStores } from "../../state/AppContext";
 import { Dialog } from "./Dialog";
 import { OptionSheet } from "./OptionSheet";
@@ -7,7 +8,15 @@ import { OptionSheet } from "./OptionSheet";
 export function useOverlays() {
   const { overlays } = useStores();
   return useMemo(() => {
-    const { openOverlay, showToast, showError } = overlays.getState();
+    const { openOverlay: pushOverlay, showToast, showError, hideToast } = overlays.getState();
+
+    // An open keyboard would cover the new overlay, and an earlier toast its title.
+    function openOverlay(Component, props) {
+      Keyboard.dismiss();
+      hideToast();
+      return pushOverlay(Component, props);
+    }
+
     return {
       openOverlay,
       showToast,

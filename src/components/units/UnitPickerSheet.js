@@ -46,6 +46,8 @@ function UnitRow({ code, areaM2, onSelect }) {
 /** Sets the area unit of the whole app. `areaM2` is the area to show in each unit, if there is one. */
 export function UnitPickerSheet({ areaM2 = 0, onClose }) {
   const { t, getAreaUnitSymbol } = useLocalizer();
+  const { openOverlay } = useOverlays();
+  const unitSizes = useSettings((settings) => settings.unitSizes);
   const areaUnit = useSettings((settings) => settings.areaUnit);
   const recentAreaUnits = useSettings((settings) => settings.recentAreaUnits);
   const selectAreaUnit = useSettings((settings) => settings.selectAreaUnit);
@@ -53,6 +55,11 @@ export function UnitPickerSheet({ areaM2 = 0, onClose }) {
   function handleSelect(code) {
     selectAreaUnit(code);
     onClose();
+    // The default size of a varying unit is wrong in most regions, so the first use asks for the local one.
+    const { baseCode } = resolveAreaUnit(code, unitSizes);
+    if (baseCode && unitSizes[baseCode] === undefined) {
+      openOverlay(UnitSizeSheet, { baseCode });
+    }
   }
 
   return (

@@ -42,7 +42,20 @@ export function UnitSizeSheet({ baseCode, onClose }) {
     <Sheet
       title={t("unitPicker.sizeTitle", { unit: getAreaUnitSymbol(baseCode) })}
       hasUnsavedInput={text !== initialText}
-      footer={text !== "" && <Button label={t("unitPicker.useSize")} onPress={submitTypedSize} />}
+      footer={
+        <>
+          <TextField
+            label={t("unitPicker.customSize")}
+            inputMode="decimal"
+            suffix={getAreaUnitSymbol("m2")}
+            value={text}
+            error={error}
+            onChangeText={setText}
+            onSubmitEditing={submitTypedSize}
+          />
+          {text !== "" && <Button label={t("unitPicker.useSize")} onPress={submitTypedSize} />}
+        </>
+      }
       onClose={onClose}
     >
       <AppText className="text-secondary">{t("unitPicker.sizeMessage")}</AppText>
@@ -57,15 +70,6 @@ export function UnitSizeSheet({ baseCode, onClose }) {
           />
         ))}
       </RowGroup>
-      <TextField
-        label={t("unitPicker.customSize")}
-        inputMode="decimal"
-        suffix={getAreaUnitSymbol("m2")}
-        value={text}
-        error={error}
-        onChangeText={setText}
-        onSubmitEditing={submitTypedSize}
-      />
     </Sheet>
   );
 }

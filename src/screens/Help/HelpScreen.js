@@ -1,4 +1,6 @@
-import { OptionRow } from "../../components/OptionRow";
+import { View } from "react-native";
+import { AppText } from "../../components/AppText";
+import { IconTile } from "../../components/IconTile";
 import { RowGroup } from "../../components/RowGroup";
 import { ScrollScreen } from "../../components/Screen";
 import { Section } from "../../components/Section";
@@ -10,6 +12,7 @@ const TOPICS_BY_SECTION = {
     { topic: "center", icon: "locate-outline", tint: "violet" },
     { topic: "walk", icon: "walk-outline", tint: "green" },
     { topic: "correct", icon: "move-outline", tint: "orange" },
+    { topic: "tools", icon: "ellipsis-horizontal-circle-outline", tint: "grey" },
   ],
   accuracy: [
     { topic: "imagery", icon: "map-outline", tint: "cyan" },
@@ -19,6 +22,21 @@ const TOPICS_BY_SECTION = {
   ],
 };
 
+function Topic({ topic, icon, tint }) {
+  const { t } = useLocalizer();
+  return (
+    <View accessible className="gap-2 p-3.5">
+      <View className="flex-row items-center gap-3">
+        <IconTile name={icon} tint={tint} />
+        <AppText variant="row" className="flex-1">
+          {t(`help.topics.${topic}.title`)}
+        </AppText>
+      </View>
+      <AppText className="text-secondary">{t(`help.topics.${topic}.text`)}</AppText>
+    </View>
+  );
+}
+
 export function HelpScreen() {
   const { t } = useLocalizer();
   return (
@@ -26,15 +44,8 @@ export function HelpScreen() {
       {Object.entries(TOPICS_BY_SECTION).map(([section, topics]) => (
         <Section key={section} title={t(`help.sections.${section}`)}>
           <RowGroup>
-            {topics.map(({ topic, icon, tint }) => (
-              <OptionRow
-                key={topic}
-                icon={icon}
-                tint={tint}
-                className="items-start py-3.5"
-                title={t(`help.topics.${topic}.title`)}
-                subtitle={t(`help.topics.${topic}.text`)}
-              />
+            {topics.map((topicProps) => (
+              <Topic key={topicProps.topic} {...topicProps} />
             ))}
           </RowGroup>
         </Section>

@@ -39,7 +39,7 @@ export function GridFields({ shape, split, form, errors, updateForm }) {
           onChangeText={(rotation) => updateForm({ rotation })}
         />
       </View>
-      <View className="flex-row items-center justify-between gap-2 py-0.5">
+      <View className="flex-row items-center justify-between gap-2 pb-0.5 pt-1">
         <View accessible aria-live="polite" aria-label={counts.join(", ")} className="max-w-[50%] pl-1">
           <AppText className="font-bold leading-[1.125rem]">{counts[0]}</AppText>
           <AppText variant="caption" className="leading-[1rem] text-secondary-on-glass">

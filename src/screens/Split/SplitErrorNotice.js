@@ -3,7 +3,12 @@ import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { useLocalizer } from "../../state/AppContext";
 
-const SHAPE_ERROR_CODES = ["self_intersection", "split_shape_too_small", "split_shape_too_large"];
+const SHAPE_ERROR_CODES = [
+  "self_intersection",
+  "split_shape_too_small",
+  "split_shape_too_large",
+  "split_too_many_points",
+];
 
 /** Tells whether `error` means that no settings can split the shape. */
 export function isShapeError(error) {

@@ -100,7 +100,7 @@ export function SplitPanel({
           onPress={toggleList}
         />
         <Button
-          className="flex-1"
+          className="flex-1 px-2"
           icon="checkmark"
           label={t(`split.save.${form.kind}`)}
           isDisabled={!split && !isPending}

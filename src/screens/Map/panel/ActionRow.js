@@ -7,9 +7,16 @@ import { COLORS } from "../../../utils/theme";
 import { useDraft, useDraftActions, useSettledDraft } from "../useDraft";
 import { WalkControls } from "../walk/WalkControls";
 
-/** Center and Walk have a main button of their own, so they leave Redo, and on a narrow phone Clear, to the More sheet. */
-export function ActionRow({ mode, isNarrow, commands, shapeActions }) {
+export const MIN_REGULAR_WIDTH = 320;
+const MIN_NARROW_WIDTH = 300;
+// A longer word would take the main button's room.
+const MAX_SIDE_LABEL_LENGTH = 6;
+
+/** Where `width` or the mode's own main button leaves no room for Redo or Clear, the More sheet has them. */
+export function ActionRow({ mode, width, commands, shapeActions }) {
   const { t } = useLocalizer();
+  const isNarrow = width < MIN_REGULAR_WIDTH;
+  const isCompact = width < MIN_NARROW_WIDTH;
   const { undoEdit, redoEdit, finishHole } = useDraftActions();
   const { canUndo, canRedo } = useDraft((state) => ({
     canUndo: state.undoStack.length > 0,
@@ -38,6 +45,7 @@ export function ActionRow({ mode, isNarrow, commands, shapeActions }) {
         onPress: shapeActions.clearShape,
       });
   const completeProps = {
+    icon: "checkmark",
     label: isDrawingHole ? t("common.done") : t("common.save"),
     isDisabled: !canComplete,
     isBusy: shapeActions.isSaving,
@@ -48,47 +56,41 @@ export function ActionRow({ mode, isNarrow, commands, shapeActions }) {
     return (
       <View className="flex-row gap-2">
         {undoButton}
-        {createButton({ icon: "arrow-redo", label: t("map.redo"), isDisabled: !canRedo, onPress: redoEdit })}
+        {!isCompact &&
+          createButton({ icon: "arrow-redo", label: t("map.redo"), isDisabled: !canRedo, onPress: redoEdit })}
         {clearButton}
-        <Button icon={isNarrow ? undefined : "checkmark"} className="flex-1 px-2" {...completeProps} />
+        <Button className="flex-1 px-2" {...completeProps} {...(isNarrow && { icon: undefined })} />
       </View>
     );
   }
 
-  const leading = (
-    <>
-      {undoButton}
-      {!isNarrow && clearButton}
-    </>
-  );
-  // A longer word would take the main button's room.
-  const trailing =
-    isNarrow || completeProps.label.length > 6 ? (
-      <IconButton variant="square" icon="checkmark" {...completeProps} />
-    ) : (
-      <Button variant="secondary" className="px-3" {...completeProps} />
-    );
-  if (mode === "walk") {
+  function renderRow(mainProps, { icon, ...sideProps }) {
     return (
-      <WalkControls
-        leading={leading}
-        trailing={trailing}
-        isNarrow={isNarrow}
-        onPositionChange={commands.revealPoint}
-        onFinished={commands.fitBounds}
-      />
+      <View className="flex-row gap-2">
+        {undoButton}
+        {!isNarrow && clearButton}
+        <Button isCompact={isCompact} className="flex-1 gap-1 px-2" {...mainProps} />
+        {isNarrow || sideProps.label.length > MAX_SIDE_LABEL_LENGTH ? (
+          <IconButton variant="square" icon={icon} {...sideProps} />
+        ) : (
+          <Button variant="secondary" className="px-3" {...sideProps} />
+        )}
+      </View>
     );
   }
+
+  if (mode === "center") {
+    return renderRow({ icon: "add", label: t("map.addPoint"), onPress: commands.appendCenterVertex }, completeProps);
+  }
   return (
-    <View className="flex-row gap-2">
-      {leading}
-      <Button
-        icon="add"
-        label={t("map.addPoint")}
-        className="flex-1 gap-1 px-2"
-        onPress={commands.appendCenterVertex}
-      />
-      {trailing}
-    </View>
+    <WalkControls
+      renderIdleRow={(startProps) =>
+        canComplete ? renderRow(completeProps, startProps) : renderRow(startProps, completeProps)
+      }
+      isNarrow={isNarrow}
+      isCompact={isCompact}
+      onPositionChange={commands.revealPoint}
+      onFinished={commands.fitBounds}
+    />
   );
 }

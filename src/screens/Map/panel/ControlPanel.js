@@ -5,12 +5,10 @@ import { SegmentedControl } from "../../../components/SegmentedControl";
 import { TranslucentPanel } from "../../../components/TranslucentPanel";
 import { useLocalizer, useStores } from "../../../state/AppContext";
 import { useInputMode } from "../useInputMode";
-import { ActionRow } from "./ActionRow";
+import { ActionRow, MIN_REGULAR_WIDTH } from "./ActionRow";
 import { MoreSheet } from "./MoreSheet";
 import { Readout } from "./Readout";
 import { useShapeActions } from "./useShapeActions";
-
-const MIN_REGULAR_WIDTH = 320;
 
 /** Its height does not change while the user draws, because the crosshair lies midway between it and the top bar. */
 export function ControlPanel({ commands }) {
@@ -26,7 +24,7 @@ export function ControlPanel({ commands }) {
   }
 
   async function openMoreSheet() {
-    const chosenAction = await openOverlay(MoreSheet, { commands, shapeActions, showsRowActions: mode !== "tap" });
+    const chosenAction = await openOverlay(MoreSheet, { commands, shapeActions });
     chosenAction?.();
   }
 
@@ -46,7 +44,7 @@ export function ControlPanel({ commands }) {
           value={mode}
           onChange={(value) => value !== mode && runUnlessWalking(() => mapView.getState().setMode(value))}
         />
-        <ActionRow mode={mode} isNarrow={width < MIN_REGULAR_WIDTH} commands={commands} shapeActions={shapeActions} />
+        <ActionRow mode={mode} width={width} commands={commands} shapeActions={shapeActions} />
       </View>
     </TranslucentPanel>
   );

@@ -80,8 +80,8 @@ function SnappingRows() {
   );
 }
 
-/** Closes with the function that carries out the choice. `showsRowActions` adds those that the action row lacks. */
-export function MoreSheet({ commands, shapeActions, showsRowActions, onClose }) {
+/** Closes with the function that carries out the choice. */
+export function MoreSheet({ commands, shapeActions, onClose }) {
   const { t } = useLocalizer();
   const draft = useDraft((state) => state);
   const hasPoints = draft.points.length > 0;
@@ -122,11 +122,9 @@ export function MoreSheet({ commands, shapeActions, showsRowActions, onClose }) 
             tint: "cyan",
             title: t("map.more.showShape"),
           })}
-        {showsRowActions &&
-          draft.redoStack.length > 0 &&
+        {draft.redoStack.length > 0 &&
           createRow(draft.redoEdit, { icon: "arrow-redo-outline", tint: "grey", title: t("map.redo") })}
-        {showsRowActions &&
-          hasPoints &&
+        {hasPoints &&
           createRow(shapeActions.clearShape, {
             icon: "trash-outline",
             tint: "red",

@@ -51,7 +51,7 @@ export function AccuracyButton({ isCompact }) {
     >
       <View className="min-h-9 flex-row items-center gap-1.5 rounded-full px-2.5" style={{ backgroundColor }}>
         {!isCompact && <Icon name="cellular" size={15} color={color} />}
-        <AppText isTabular className="shrink font-bold" style={{ color }}>
+        <AppText variant={isCompact ? "caption" : "body"} isTabular className="shrink font-bold" style={{ color }}>
           {text}
         </AppText>
         {!isCompact && <Icon name="chevron-down" size={14} color={color} />}

@@ -1,9 +1,9 @@
 import { OptionSheet } from "../../../components/overlays/OptionSheet";
 import { useLocalizer } from "../../../state/AppContext";
 
-/** Tells the user that recording stopped, and closes with "resume", "return" or "finish". */
-export function InterruptionSheet({ onClose }) {
-  const { t } = useLocalizer();
+/** Tells the user that recording stopped, or that GPS was lost for `gapM`. Closes with "resume", "return" or "finish". */
+export function InterruptionSheet({ gapM, onClose }) {
+  const { t, formatEdgeLength } = useLocalizer();
   const options = [
     { value: "resume", icon: "play", title: t("walk.interrupted.resume"), subtitle: t("walk.interrupted.resumeHint") },
     {
@@ -17,8 +17,8 @@ export function InterruptionSheet({ onClose }) {
   ];
   return (
     <OptionSheet
-      title={t("walk.interrupted.title")}
-      subtitle={t("walk.interrupted.message")}
+      title={gapM ? t("walk.accuracy.none") : t("walk.interrupted.title")}
+      subtitle={gapM ? t("walk.gap", { distance: formatEdgeLength(gapM) }) : t("walk.interrupted.message")}
       options={options}
       onClose={onClose}
     />

@@ -39,13 +39,16 @@ function usePositionReports(onPositionChange) {
   }, [location, showError, walk]);
 }
 
-/** The panel's action row in Walk mode. `leading` and `trailing` are the controls that flank Start between walks. */
-export function WalkControls({ leading, trailing, isNarrow, onPositionChange, onFinished }) {
+/** The panel's action row in Walk mode. Between walks it is `renderIdleRow(startButtonProps)`. */
+export function WalkControls({ renderIdleRow, isNarrow, isCompact, onPositionChange, onFinished }) {
   const { t } = useLocalizer();
   const phase = useStore(useStores().walk, (state) => state.phase);
-  const { startWalk, pauseWalk, resumeWalk, finishWalk, discardWalk, resolveInterruption } = useWalkActions({
-    onFinished,
-  });
+  const hasGap = useStore(useStores().walk, (state) => state.bridgedGapM !== null);
+  const { startWalk, pauseWalk, resumeWalk, finishWalk, discardWalk, resolveInterruption, resolveGap } = useWalkActions(
+    {
+      onFinished,
+    },
+  );
   useLocationWatch();
   usePositionReports(onPositionChange);
 
@@ -56,14 +59,15 @@ export function WalkControls({ leading, trailing, isNarrow, onPositionChange, on
     }
   }, [phase]);
 
+  const handleGap = useEffectEvent(resolveGap);
+  useEffect(() => {
+    if (hasGap) {
+      handleGap();
+    }
+  }, [hasGap]);
+
   if (phase === "idle") {
-    return (
-      <View className="flex-row gap-2">
-        {leading}
-        <Button className="flex-1 px-2" icon="play" label={t("walk.start")} onPress={startWalk} />
-        {trailing}
-      </View>
-    );
+    return renderIdleRow({ icon: "play", label: t("walk.start"), onPress: startWalk });
   }
   const isRecording = phase === "recording";
   const toggleProps = isRecording
@@ -88,6 +92,7 @@ export function WalkControls({ leading, trailing, isNarrow, onPositionChange, on
         className="shrink grow px-2"
         icon="flag"
         label={t("walk.finish")}
+        isCompact={isCompact}
         onPress={finishWalk}
       />
     </View>

@@ -1,13 +1,13 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { AppText } from "../../../components/AppText";
-import { IconButton } from "../../../components/IconButton";
 import { ProgressBar } from "../../../components/ProgressBar";
 import { useLocalizer, useSettings, useStores } from "../../../state/AppContext";
 import { CORNER_FIX_COUNT } from "../../../state/walkStore";
+import { canSaveDraft } from "../../../utils/draftEdits";
 import { measureEdge } from "../../../utils/geometry/geodesic";
 import { findGpsProblem } from "../../../utils/gpsTrack/gpsStatus";
-import { COLORS } from "../../../utils/theme";
+import { useDraft } from "../useDraft";
 
 function Hint({ text, isWarning = false }) {
   const className = isWarning ? "shrink px-1 font-bold text-warning" : "shrink px-1 text-secondary-on-glass";
@@ -23,8 +23,9 @@ export function WalkMessage({ isCompact }) {
   const { t, formatEdgeLength } = useLocalizer();
   const stores = useStores();
   const { fix, hasSignal } = useStore(stores.location);
-  const { phase, fixStatus, lastFix, cornerFixes, bridgedGapM, dismissGap } = useStore(stores.walk);
+  const { phase, fixStatus, lastFix, cornerFixes } = useStore(stores.walk);
   const thresholdM = useSettings((settings) => settings.gpsAccuracyThresholdM);
+  const canSave = useDraft(canSaveDraft);
   const problem = findGpsProblem({ hasSignal, fixStatus });
 
   if (problem) {
@@ -42,19 +43,6 @@ export function WalkMessage({ isCompact }) {
       </View>
     );
   }
-  if (bridgedGapM !== null) {
-    return (
-      <View className="flex-row items-center justify-between">
-        <Hint isWarning text={t("walk.gap", { distance: formatEdgeLength(bridgedGapM) })} />
-        <IconButton
-          variant="plain"
-          icon="close"
-          color={COLORS.warning}
-          label={t("common.close")}
-          onPress={dismissGap}
-        />
-      </View>
-    );
-  }
-  return !isCompact && <Hint text={t(`walk.hints.${phase}`)} />;
+  const isShapeComplete = phase === "idle" && canSave;
+  return !isCompact && !isShapeComplete && <Hint text={t(`walk.hints.${phase}`)} />;
 }

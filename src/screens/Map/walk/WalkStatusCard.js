@@ -31,7 +31,7 @@ function AccessNotice({ access }) {
   );
 }
 
-function CornerButton() {
+function CornerButton({ isCompact }) {
   const { t } = useLocalizer();
   const { walk } = useStores();
   const isAveraging = useStore(walk, (state) => state.cornerFixes !== null);
@@ -39,10 +39,17 @@ function CornerButton() {
   const actionProps = isAveraging
     ? { label: t("common.cancel"), onPress: walk.getState().cancelCorner }
     : { label: t("walk.addCorner"), onPress: addCorner };
-  return <Button variant="plain" className="shrink bg-card px-3" {...actionProps} />;
+  return (
+    <Button
+      variant="plain"
+      isCompact={isCompact}
+      className={isCompact ? "shrink bg-card" : "shrink bg-card px-3"}
+      {...actionProps}
+    />
+  );
 }
 
-function PhaseLabel() {
+function PhaseLabel({ isCompact }) {
   const { t } = useLocalizer();
   const isRecording = useStore(useStores().walk, (state) => state.phase === "recording");
   return (
@@ -52,7 +59,7 @@ function PhaseLabel() {
         size={16}
         color={isRecording ? COLORS.danger : COLORS.ink}
       />
-      <AppText variant="label" className="shrink">
+      <AppText variant="label" className={isCompact ? "shrink text-caption" : "shrink"}>
         {isRecording ? t("walk.recording") : t("walk.paused")}
       </AppText>
     </View>
@@ -75,7 +82,7 @@ export function WalkStatusCard() {
     >
       <View className="flex-row items-center justify-between gap-2">
         <AccuracyButton isCompact={isCompact} />
-        {isIdle ? <CornerButton /> : <PhaseLabel />}
+        {isIdle ? <CornerButton isCompact={isCompact} /> : <PhaseLabel isCompact={isCompact} />}
       </View>
       <WalkMessage isCompact={isCompact} />
     </TranslucentPanel>

@@ -76,7 +76,23 @@ export function useWalkActions({ onFinished } = {}) {
     }
   }
 
+  /** Recording goes on during the question, and dismissing it accepts the straight line. */
+  async function resolveGap() {
+    const choice = await openOverlay(InterruptionSheet, { gapM: walk.getState().bridgedGapM });
+    if (choice === "return") {
+      await actions.revertToGapStart();
+      return;
+    }
+    actions.dismissGap();
+    if (choice === "finish") {
+      await finishWalk();
+    } else if (choice === "resume" && walk.getState().phase !== "recording") {
+      await runWithAccess(actions.startRecording);
+    }
+  }
+
   return {
+    resolveGap: () => resolveGap().catch(showError),
     resolveInterruption: () => resolveInterruption().catch(showError),
     startWalk: () => startWalk().catch(showError),
     resumeWalk: () => runWithAccess(actions.startRecording).catch(showError),
