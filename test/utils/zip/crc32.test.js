@@ -12,3 +12,7 @@ test("gives the standard check value", () => {
 test("continues over chunks", () => {
   expect(computeCrc32(encodeText("56789"), computeCrc32(encodeText("1234")))).toBe(CHECK_VALUE);
 });
+
+test("reads a view that starts between two words", () => {
+  expect(computeCrc32(encodeText("x123456789y").subarray(1, -1))).toBe(CHECK_VALUE);
+});
