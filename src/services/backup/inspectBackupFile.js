@@ -1,5 +1,6 @@
 import { countBackupContents, parseDataFile, validateBackupData } from "../../utils/backup/backupFormat";
 import { findDataEntry, indexPhotoEntries } from "../../utils/backup/entryPaths";
+import { decodeBytesInSteps } from "../../utils/decodeBytesInSteps";
 import { scaleProgress } from "../../utils/scaleProgress";
 import { createCheckpoint } from "../../utils/scheduling";
 import { readArchive } from "./archiveReader";
@@ -14,9 +15,9 @@ export function inspectBackupFile(fileSystem, uri, { signal, onProgress }) {
   return readArchive(fileSystem, uri, async ({ entries, extractEntry }) => {
     const dataEntry = findDataEntry(entries);
     // The version comes before the paths, because a later format may have other entries.
-    const document = parseDataFile(
-      await extractEntry(dataEntry, { passCheckpoint, onProgress: scaleProgress(onProgress, 0, 0.2) }),
-    );
+    const document = await extractEntry(dataEntry, { passCheckpoint, onProgress: scaleProgress(onProgress, 0, 0.2) })
+      .then((bytes) => decodeBytesInSteps(bytes, "utf-8", passCheckpoint))
+      .then(parseDataFile);
     const photoEntries = indexPhotoEntries(entries, dataEntry);
     const data = await validateBackupData(document, passCheckpoint);
 

@@ -39,7 +39,7 @@ async function writeRecords(transaction, records, { passCheckpoint, onProgress }
     for (const measurement of batch) {
       measurements.push(await deriveFigures(measurement, passCheckpoint));
     }
-    await upsertMeasurements(transaction, measurements);
+    await upsertMeasurements(transaction, measurements, passCheckpoint);
     onProgress((index + 1) / batches.length);
   }
   await upsertPhotos(transaction, records.photos);

@@ -61,10 +61,10 @@ export function pickValidSettings(settings) {
 }
 
 /** Returns the content of data.json, once it is known to be a backup in a format that this release reads. */
-export function parseDataFile(bytes) {
+export function parseDataFile(text) {
   let document;
   try {
-    document = JSON.parse(new TextDecoder().decode(bytes));
+    document = JSON.parse(text);
   } catch (cause) {
     throw new AppError("backup_damaged", `${DATA_FILE_NAME} is not JSON: ${cause.message}`, { cause });
   }

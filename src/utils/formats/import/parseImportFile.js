@@ -1,8 +1,9 @@
 import { noop } from "es-toolkit";
 import { AppError } from "../../AppError";
+import { decodeBytesInSteps } from "../../decodeBytesInSteps";
 import { scaleProgress } from "../../scaleProgress";
 import { createCheckpoint } from "../../scheduling";
-import { decodeText } from "../decodeText";
+import { detectEncoding } from "../decodeText";
 import { readGeoJsonFeatures } from "./geoJson";
 import { GPX_RULES, readGpxFeatures } from "./gpx";
 import { KML_RULES, readKmlFeatures } from "./kml";
@@ -43,7 +44,7 @@ async function readFeatures(bytes, task) {
   if (ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
     return readKmzFeatures(bytes, task, readFeatures);
   }
-  const text = decodeText(bytes).trim();
+  const text = (await decodeBytesInSteps(bytes, detectEncoding(bytes), task.passCheckpoint)).trim();
   await task.passCheckpoint();
   if (text.startsWith("<")) {
     return readXmlFeatures(text, task);
