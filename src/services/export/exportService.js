@@ -11,6 +11,7 @@ export function createExportService({ platform, database, library, photos, split
    */
   async function loadContent(scope, { signal } = {}) {
     const passCheckpoint = createCheckpoint(signal);
+    const summary = await library.getScopeSummary(scope);
     const measurements = [];
     for (const entries of chunk(await listExportEntries(database, scope), MEASUREMENTS_PER_QUERY)) {
       const entriesById = keyBy(entries, ({ id }) => id);
@@ -20,7 +21,7 @@ export function createExportService({ platform, database, library, photos, split
         await passCheckpoint();
       }
     }
-    return { ...(await library.getScopeSummary(scope)), measurements };
+    return { ...summary, measurements };
   }
 
   /**

@@ -33,8 +33,9 @@ function extendExtents({ min, max }, { x, y }) {
  * `options` is `{ signal, onProgress }`.
  */
 export async function serializeDxf(measurements, options = {}) {
-  const { features, mapPoints } = await startExportTask(measurements, options);
+  const { features, mapPoints, passCheckpoint } = await startExportTask(measurements, options);
   const origin = computeCentroid(features.filter((feature) => !isSplitFeature(feature)));
+  await passCheckpoint();
   const { project } = createLocalProjection(origin);
   const allocateHandle = createHandleAllocator();
   const extents = { min: { x: 0, y: 0 }, max: { x: 0, y: 0 } };
@@ -69,6 +70,7 @@ export async function serializeDxf(measurements, options = {}) {
       ? [String(feature.number), LAYERS.split]
       : [feature.name, LAYERS.label];
     const center = project(findLabelPoint(feature));
+    await passCheckpoint();
     return polylines.flat().join("") + formatText(text, layer, center, feature.perimeterM * LABEL_HEIGHT_FRACTION);
   }
 
