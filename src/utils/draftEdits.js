@@ -4,7 +4,7 @@
 import { pick } from "es-toolkit";
 import { AppError } from "./AppError";
 import { excludesHole, findHoleError, findHoleVertexError } from "./geometry/holeValidation";
-import { isSamePoint, listRings, spliceRing } from "./geometry/ring";
+import { countVertices, isSamePoint, spliceRing } from "./geometry/ring";
 import { MIN_POINT_COUNTS } from "./schemas/librarySchemas";
 
 export const EMPTY_DRAFT = {
@@ -31,10 +31,6 @@ export function getRing({ points, holes }, ringIndex) {
 
 export function getActiveRing(draft) {
   return getRing(draft, getActiveRingIndex(draft));
-}
-
-export function countVertices(draft) {
-  return listRings(draft).reduce((count, ring) => count + ring.length, 0);
 }
 
 export function canSaveDraft({ kind, points, isDrawingHole }) {

@@ -1,6 +1,7 @@
 import { debounce, noop, pick } from "es-toolkit";
 import { createStore } from "zustand";
-import { countVertices, EMPTY_DRAFT, pickDraft } from "../../utils/draftEdits";
+import { EMPTY_DRAFT, pickDraft } from "../../utils/draftEdits";
+import { countVertices } from "../../utils/geometry/ring";
 import { analyzeShape, EMPTY_ANALYSIS, summarizeAnalysis } from "../../utils/geometry/shapeAnalysis";
 import { createEditActions } from "./editActions";
 
@@ -115,10 +116,11 @@ export function createDraftStore({ services, showError }) {
       },
 
       /** Replaces any other edit. Nothing is written before the first change, because there is nothing to lose. */
-      async startEditing({ id, name, color, updatedAt, kind, points, holes, source, accuracyM }, taskOptions) {
+      async startEditing(measurement, taskOptions) {
+        const { id, name, color, updatedAt, kind, points, holes, source, accuracyM, areaM2, perimeterM } = measurement;
         const gpsVertexCount = accuracyM === null ? 0 : points.length;
         const draft = { ...EMPTY_DRAFT, kind, points, holes, source, accuracyM, gpsVertexCount };
-        const analysis = await analyzeShape(draft, taskOptions);
+        const analysis = await analyzeShape({ ...draft, figures: { areaM2, perimeterM } }, taskOptions);
         await stopEditing();
         await flushDraft();
         const editing = { measurementId: id, name, color, updatedAt, isChanged: false };

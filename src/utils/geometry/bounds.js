@@ -13,12 +13,14 @@ export function computeBounds(points) {
   let west = Infinity;
   let east = -Infinity;
   let unwrappedLng = points[0].lng;
+  // Without a JIT, a call to Math costs several comparisons.
   for (const { lat, lng } of points) {
-    unwrappedLng = lng + 360 * Math.round((unwrappedLng - lng) / 360);
-    south = Math.min(south, lat);
-    north = Math.max(north, lat);
-    west = Math.min(west, unwrappedLng);
-    east = Math.max(east, unwrappedLng);
+    const stepDeg = unwrappedLng - lng;
+    unwrappedLng = stepDeg > -180 && stepDeg < 180 ? lng : lng + 360 * Math.round(stepDeg / 360);
+    south = lat < south ? lat : south;
+    north = lat > north ? lat : north;
+    west = unwrappedLng < west ? unwrappedLng : west;
+    east = unwrappedLng > east ? unwrappedLng : east;
   }
   const offsetDeg = wrapLongitude(west) - west;
   return { south, west: west + offsetDeg, north, east: east + offsetDeg };

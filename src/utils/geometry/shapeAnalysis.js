@@ -1,16 +1,22 @@
 // An analysis is `{ ringFigures, crossing }`: the signed area and perimeter of the outline and of each hole, and the
 // result of `findCrossing`. An edit updates it from the edges that changed, because a geodesic edge is costly.
 import { sumBy } from "es-toolkit";
+import { mapInSeries } from "../mapInSeries";
 import { createCheckpoint } from "../scheduling";
 import { computeBounds } from "./bounds";
 import { measureEdge, measureSignedRing } from "./geodesic";
-import { diffRings, listRings } from "./ring";
+import { createLocalProjection } from "./localProjection";
+import { countVertices, diffRings, listRings } from "./ring";
 import { findCrossing, findCrossingInSteps } from "./selfIntersection";
+import { computeSignedArea } from "./split/planarRing";
 
 const CHUNK_VERTEX_COUNT = 500;
+const MAX_PLANAR_AREA_ERROR = 0.001;
 const EMPTY_RING_FIGURES = { signedAreaM2: 0, perimeterM: 0 };
 
 export const EMPTY_ANALYSIS = { ringFigures: [EMPTY_RING_FIGURES], crossing: null };
+
+const sumAreas = (ringFigures) => sumBy(ringFigures, ({ signedAreaM2 }) => Math.abs(signedAreaM2));
 
 /** Both paths join the same two vertices, so the edge that closes each of them cancels out. */
 function replacePath(figures, removedPath, insertedPath) {
@@ -60,27 +66,54 @@ export function updateAnalysis(analysis, previousShape, shape) {
   };
 }
 
-/** Analyzes a shape of any size from scratch, yielding to the UI. */
+/** Calls `visitPath` with consecutive parts of `ring`, each of which starts at the last vertex of the one before. */
+async function visitPaths(ring, { passCheckpoint, onProgress }, visitPath) {
+  for (let index = 1; index < ring.length; index += CHUNK_VERTEX_COUNT) {
+    visitPath(ring.slice(index - 1, index + CHUNK_VERTEX_COUNT));
+    onProgress?.(index / ring.length);
+    await passCheckpoint();
+  }
+}
+
+async function measureRingInSteps(ring, task) {
+  let figures = EMPTY_RING_FIGURES;
+  await visitPaths(ring, task, (path) => {
+    figures = replacePath(figures, [path[0], ring[0]], [...path, ring[0]]);
+  });
+  return figures;
+}
+
+/**
+ * Returns the outline's figures from the stored ones, which lack only the sign of the area. The planar area supplies it
+ * at a fraction of the cost. Returns null when the two areas disagree, as they do for a shape that spans a continent.
+ */
+async function recoverOutlineFigures({ points, figures }, holeFigures, task) {
+  const { project } = createLocalProjection(points[0]);
+  let planarAreaM2 = 0;
+  await visitPaths(points, task, (path) => {
+    planarAreaM2 += computeSignedArea([points[0], ...path].map(project));
+  });
+  const signedAreaM2 = Math.sign(planarAreaM2) * (figures.areaM2 + sumAreas(holeFigures));
+  const isConfirmed = Math.abs(planarAreaM2 / signedAreaM2 - 1) < MAX_PLANAR_AREA_ERROR;
+  return isConfirmed ? { signedAreaM2, perimeterM: figures.perimeterM } : null;
+}
+
+/**
+ * Analyzes a shape of any size, yielding to the UI. `shape.figures`, if present, is its result of `measureShape`.
+ * `onProgress` follows the outline of a large shape.
+ */
 export async function analyzeShape(shape, { signal, onProgress } = {}) {
   const passCheckpoint = createCheckpoint(signal);
-  const rings = listRings(shape);
-  const vertexCount = sumBy(rings, (ring) => ring.length);
-  const ringFigures = [];
-  let measuredCount = 0;
-  for (const ring of rings) {
-    let figures = EMPTY_RING_FIGURES;
-    for (let index = 1; index < ring.length; index += CHUNK_VERTEX_COUNT) {
-      const path = ring.slice(index - 1, index + CHUNK_VERTEX_COUNT);
-      figures = replacePath(figures, [path[0], ring[0]], [...path, ring[0]]);
-      measuredCount += path.length - 1;
-      if (vertexCount > CHUNK_VERTEX_COUNT) {
-        onProgress?.(measuredCount / vertexCount);
-      }
-      await passCheckpoint();
-    }
-    ringFigures.push(figures);
-  }
-  return { ringFigures, crossing: await findCrossingInSteps(rings, passCheckpoint) };
+  const isLarge = countVertices(shape) > CHUNK_VERTEX_COUNT;
+  const task = { passCheckpoint, onProgress: isLarge ? onProgress : undefined };
+  const holeFigures = await mapInSeries(shape.holes, (hole) => measureRingInSteps(hole, { passCheckpoint }));
+  const recoveredFigures =
+    isLarge && shape.figures?.areaM2 > 0 ? await recoverOutlineFigures(shape, holeFigures, task) : null;
+  const outlineFigures = recoveredFigures ?? (await measureRingInSteps(shape.points, task));
+  return {
+    ringFigures: [outlineFigures, ...holeFigures],
+    crossing: await findCrossingInSteps(listRings(shape), passCheckpoint),
+  };
 }
 
 export function getRingAreaM2({ ringFigures }, ringIndex) {
@@ -94,7 +127,7 @@ export function summarizeAnalysis({ kind, points, analysis }) {
     const lengthM = points.length < 2 ? 0 : outline.perimeterM - measureEdge(points.at(-1), points[0]).lengthM;
     return { areaM2: 0, excludedAreaM2: 0, perimeterM: lengthM, hasCrossing: false };
   }
-  const excludedAreaM2 = sumBy(holes, ({ signedAreaM2 }) => Math.abs(signedAreaM2));
+  const excludedAreaM2 = sumAreas(holes);
   return {
     areaM2: Math.max(0, Math.abs(outline.signedAreaM2) - excludedAreaM2),
     excludedAreaM2,

@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useOverlays } from "../../../components/overlays/useOverlays";
 import { useLocalizer, usePlatform, useServices, useStores } from "../../../state/AppContext";
-import { countVertices, getActiveRingIndex } from "../../../utils/draftEdits";
+import { getActiveRingIndex } from "../../../utils/draftEdits";
+import { countVertices } from "../../../utils/geometry/ring";
 import { summarizeAnalysis } from "../../../utils/geometry/shapeAnalysis";
 import { SaveSheet } from "./SaveSheet";
 
