@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { PixelRatio, Platform } from "react-native";
 import { createPlotDrawing, mergeDrawings } from "../../src/utils/geometry/mapDrawing";
 import { createSquare, SQUARE_100_M } from "../support/shapes";
 import { emitMapEvent, getNativeMap, mockMapCommands, mockMapModule, renderMapSurface } from "./nativeMap";
@@ -82,6 +82,33 @@ describe("shapes", () => {
     const { coordinates, holes } = screen.UNSAFE_getAllByType(Polygon)[1].props;
     expect(coordinates[2]).toEqual({ latitude: PLOT.points[2].lat, longitude: PLOT.points[2].lng });
     expect(holes[0][1]).toEqual({ latitude: PLOT.holes[0][1].lat, longitude: PLOT.holes[0][1].lng });
+  });
+
+  test("a circle's stroke width is in pixels on Android and in points on iOS", async () => {
+    await renderReadySurface({ drawing: mergeDrawings([{ circles: [{ ...circle, strokeWidth: 3 }] }]) });
+
+    const expectedWidth = Platform.select({ android: 3 * PixelRatio.get(), ios: 3 });
+    expect(screen.UNSAFE_getByType(Circle).props.strokeWidth).toBe(expectedWidth);
+  });
+
+  test("mounted shapes keep their order when the drawing lists them in another", async () => {
+    const plotDrawings = [createPlotDrawing("first", PLOT), createPlotDrawing("second", { ...PLOT, color: "green" })];
+    const listFillColors = () => screen.UNSAFE_getAllByType(Polygon).map(({ props }) => props.fillColor);
+    const { update } = await renderReadySurface({ drawing: mergeDrawings(plotDrawings) });
+    const expectedColors = listFillColors();
+
+    update({ drawing: mergeDrawings([...plotDrawings].reverse()) });
+
+    expect(listFillColors()).toEqual(expectedColors);
+  });
+
+  test("a changed zIndex mounts a new shape", async () => {
+    const { update } = await renderReadySurface({ drawing: createPlotDrawing("plot", PLOT, 1000) });
+    const polygonBefore = screen.UNSAFE_getAllByType(Polygon)[0].instance;
+
+    update({ drawing: createPlotDrawing("plot", PLOT, 1010) });
+
+    expect(screen.UNSAFE_getAllByType(Polygon)[0].instance === polygonBefore).toBe(false);
   });
 
   test("moving a hole's vertices remounts the polygon on iOS only", async () => {

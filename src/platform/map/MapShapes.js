@@ -1,6 +1,6 @@
 import { sumBy } from "es-toolkit";
 import { memo, useMemo } from "react";
-import { Platform } from "react-native";
+import { PixelRatio, Platform } from "react-native";
 import { Circle, Polygon, Polyline } from "react-native-maps";
 import { convertToLatLng } from "./coordinates";
 
@@ -25,22 +25,29 @@ const MapPolyline = memo(function MapPolyline({ points, ...style }) {
   return <Polyline coordinates={coordinates} tappable={false} {...style} />;
 });
 
-const MapCircle = memo(function MapCircle({ center, radiusM, ...style }) {
-  return <Circle center={convertToLatLng(center)} radius={radiusM} tappable={false} {...style} />;
+const MapCircle = memo(function MapCircle({ center, radiusM, strokeWidth = 1, ...style }) {
+  // Android takes a circle's strokeWidth in pixels, unlike that of the other shapes.
+  const width = Platform.OS === "android" ? strokeWidth * PixelRatio.get() : strokeWidth;
+  return <Circle center={convertToLatLng(center)} radius={radiusM} strokeWidth={width} tappable={false} {...style} />;
 });
+
+/**
+ * A shape that moves among its siblings is removed from the map and inserted again, after which Android draws it as
+ * first mounted and iOS loses a polygon. Fabric sorts siblings by zIndex, so a key that includes zIndex, and an order
+ * by that key, ensure that no mounted shape ever moves.
+ */
+function renderShapes(Shape, shapes) {
+  return shapes
+    .map(({ key, ...shape }) => <Shape key={`${shape.zIndex}-${key}`} {...shape} />)
+    .sort((first, second) => (first.key < second.key ? -1 : 1));
+}
 
 export function MapShapes({ drawing: { polygons, polylines, circles } }) {
   return (
     <>
-      {polygons.map(({ key, ...polygon }) => (
-        <MapPolygon key={key} {...polygon} />
-      ))}
-      {polylines.map(({ key, ...polyline }) => (
-        <MapPolyline key={key} {...polyline} />
-      ))}
-      {circles.map(({ key, ...circle }) => (
-        <MapCircle key={key} {...circle} />
-      ))}
+      {renderShapes(MapPolygon, polygons)}
+      {renderShapes(MapPolyline, polylines)}
+      {renderShapes(MapCircle, circles)}
     </>
   );
 }
