@@ -71,7 +71,8 @@ module.exports = {
         locationWhenInUsePermission: permissions.location,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, and App Store Connect refuses such a build without this text (ITMS-90683).
+        motionUsagePermission: permissions.motion,
       },
     ],
     [
@@ -87,7 +88,8 @@ module.exports = {
     ],
     ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 160, backgroundColor: BRAND_COLOR }],
     "expo-iap",
-    "expo-localization",
+    // A right-to-left layout, as on a phone set to Arabic, swaps `left` and `right`, which mirrors the map's handles.
+    ["expo-localization", { supportsRTL: false }],
     "expo-sqlite",
   ],
 };

@@ -14,6 +14,7 @@ function readPermissionTexts() {
       const { permissions } = JSON.parse(fs.readFileSync(path.join(LOCALE_DIRECTORY, fileName), "utf8"));
       const ios = {
         NSLocationWhenInUseUsageDescription: permissions.location,
+        NSMotionUsageDescription: permissions.motion,
         NSCameraUsageDescription: permissions.camera,
         NSPhotoLibraryUsageDescription: permissions.photos,
       };

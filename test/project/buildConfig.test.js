@@ -31,3 +31,11 @@ test.each([
 ])("%s=%j is refused by name", (variableName, value) => {
   expect(() => readHighDetailSource({ ...SOURCE_VARIABLES, [variableName]: value })).toThrow(variableName);
 });
+
+test("the layout stays left-to-right on a phone set to a right-to-left language", () => {
+  const { android, ios } = JSON.parse(introspectConfig({ ...KEY_VARIABLES, ...SOURCE_VARIABLES }).stdout)._internal
+    .modResults;
+
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  expect(android.strings.resources.string.find(({ $ }) => $.name === "ExpoLocalization_supportsRTL")._).toBe("false");
+});

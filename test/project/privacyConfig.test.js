@@ -78,6 +78,8 @@ test("iOS has exactly these usage descriptions, no background mode and no entitl
     // expo-dev-client adds this one, and a build phase that strips it from release builds.
     "NSLocalNetworkUsageDescription",
     "NSLocationWhenInUseUsageDescription",
+    // The app never asks for it. App Store Connect requires it, because expo-location links Core Motion.
+    "NSMotionUsageDescription",
     "NSPhotoLibraryUsageDescription",
   ]);
   expect(infoPlist.UIBackgroundModes).toBeUndefined();
