@@ -27,6 +27,13 @@ test("shows gross, excluded and net area, and the GPS accuracy", async () => {
   expectFigure("GPS accuracy", "±12.5 m");
 });
 
+test("omits the update date when it equals the creation date", async () => {
+  await renderDetail();
+
+  expect(screen.getByText(/^Created /)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Updated /)).toBeNull();
+});
+
 test("a line shows its length and edges, has no closing edge, and offers no split or pitch", async () => {
   await renderDetail({
     kind: "line",

@@ -30,7 +30,7 @@ test("each level shows its count and area, and a line shows its length", async (
   const app = await renderAppWithPlots([{ name: "North field" }, fence]);
   await app.navigate("Library");
 
-  await pressControl("My Project, 1.00 ha, 1 folder, 2 measurements");
+  await pressControl("My Project, 1.00 ha, 1 folder · 2 measurements");
   await pressControl("General, 1.00 ha, 2 measurements");
 
   expect(await screen.findByRole("button", { name: "Fence, 500 m, Today" })).toBeOnTheScreen();
@@ -85,6 +85,20 @@ test("Show on map draws the folder's plots together, and a tap opens one", async
     name: "Detail",
     params: { measurementId: app.plots[1].id },
   });
+});
+
+test("Show on map says that it is loading until the plots are read", async () => {
+  const app = await renderAppWithPlots([{ name: "West" }]);
+  let resolvePlots;
+  app.services.library.listMeasurements = () => new Promise((resolve) => (resolvePlots = resolve));
+  await app.navigate("LibraryMap", { scope: {} });
+  await findMap();
+  expect(screen.getByText(/^Loading/)).toBeOnTheScreen();
+
+  await act(async () => resolvePlots(app.plots));
+
+  await screen.findByText("West");
+  expect(screen.queryByText(/^Loading/)).toBeNull();
 });
 
 test("a map of more plots than it can draw shows the nearest, and says so", async () => {

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, within, waitFor } from "@testing-library/react-native";
 import { PremiumBanner } from "../../src/components/premium/PremiumBanner";
 import { createTestPlatform } from "../fakes/createTestPlatform";
 import { createFakeBilling } from "../fakes/fakeBilling";
@@ -21,6 +21,17 @@ function createMeasurement({ services }) {
   const defaultNames = { project: "My Project", folder: "General" };
   return services.library.createMeasurement({ name: "Field", points: SQUARE_100_M, defaultNames });
 }
+
+test("a narrow locked row drops the badge's text and keeps its label", async () => {
+  const app = await renderApp();
+  await createMeasurement(app).then(({ id }) => app.navigate("Export", { scope: { measurementIds: [id] } }));
+  const row = await screen.findByRole("button", { name: /^PDF report, .*, Premium$/ });
+  expect(within(row).getByText("Premium")).toBeOnTheScreen();
+
+  fireEvent(row, "layout", { nativeEvent: { layout: { width: 288, height: 64 } } });
+
+  expect(within(screen.getByRole("button", { name: /^PDF report, .*, Premium$/ })).queryByText("Premium")).toBeNull();
+});
 
 test("the monthly plan shows its renewal terms, and buying it closes the screen", async () => {
   const app = await openPremium();

@@ -20,7 +20,7 @@ test("detail", async ({ page }) => {
   await openSample(page, "North field");
   await captureScreen(page, "detail");
 
-  await scrollDetail(page, 600);
+  await scrollDetail(page, 10_000);
   await captureScreen(page, "detail-points");
 
   await pressByKey(page, "common.more");

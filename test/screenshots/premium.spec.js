@@ -1,4 +1,4 @@
-import { navigateTo, pressByKey, setSimulation, translate } from "../e2e/preview";
+import { loadSampleData, navigateTo, pressByKey, setSimulation, translate } from "../e2e/preview";
 import { captureScreen, test } from "./capture";
 
 const buyLifetime = (page) => pressByKey(page, "premium.plans.lifetime.buy", { values: { price: "$29.99" } });
@@ -37,6 +37,14 @@ test("Premium without the store, and the legal pages", async ({ page }) => {
     await captureScreen(page, `legal-${legalPage}`);
     await pressByKey(page, "common.back");
   }
+});
+
+test("release ad banner", async ({ page }) => {
+  await page.evaluate(() => void (window.preview.platform.AdBanner = window.preview.PremiumBanner));
+  await loadSampleData(page);
+  await navigateTo(page, "Library");
+  await page.getByTestId("ad-slot").scrollIntoViewIfNeeded();
+  await captureScreen(page, "premium-banner");
 });
 
 test("Premium status", async ({ page }) => {

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { usePlatform } from "../../state/AppContext";
 import { usePremium } from "./usePremium";
 
-const AD_SLOT_HEIGHT = 64;
+const AD_SLOT_HEIGHT = 76;
 
 /** Shows the platform's AdBanner to free users. Its height is fixed, so a banner never moves the controls around it. */
 export function AdSlot() {

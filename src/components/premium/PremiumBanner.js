@@ -25,7 +25,12 @@ export function PremiumBanner() {
         <AppText variant="label" className="font-bold" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t("premium.title")}
         </AppText>
-        <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText
+          variant="caption"
+          className="text-secondary-on-glass"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {t("premium.banner.message")}
         </AppText>
       </View>

@@ -13,7 +13,7 @@ const ITEMS = [
   { countName: "regionCount", icon: "cloud-offline-outline", tint: "cyan" },
 ];
 
-/** Shows `counts` in two columns, or in one where the labels need the width. */
+/** Shows `counts` in two columns. A label has its column's whole width, which long words need on a small screen. */
 export function ContentsCard({ counts, note }) {
   const { t, formatNumber } = useLocalizer();
   return (
@@ -23,19 +23,14 @@ export function ContentsCard({ counts, note }) {
           const label = t(`backup.counts.${countName}`);
           const count = formatNumber(counts[countName]);
           return (
-            <View
-              key={countName}
-              accessible
-              aria-label={`${label}, ${count}`}
-              className="min-w-[50%] flex-row items-center gap-2"
-            >
-              <IconTile name={icon} tint={tint} size={36} />
-              <View className="shrink pr-1">
+            <View key={countName} accessible aria-label={`${label}, ${count}`} className="w-1/2 gap-0.5 pr-1">
+              <View className="flex-row items-center gap-2">
+                <IconTile name={icon} tint={tint} size={30} />
                 <AppText variant="row" isTabular>
                   {count}
                 </AppText>
-                <AppText variant="caption">{label}</AppText>
               </View>
+              <AppText variant="caption">{label}</AppText>
             </View>
           );
         })}

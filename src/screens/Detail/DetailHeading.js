@@ -14,6 +14,8 @@ function chooseTitleVariant({ length }) {
 export function DetailHeading({ measurement }) {
   const { t, formatDate } = useLocalizer();
   const { data: folder } = useFolderSummary(measurement.folderId);
+  const createdDate = formatDate(measurement.createdAt);
+  const updatedDate = formatDate(measurement.updatedAt);
   return (
     <View>
       <AppText role="heading" variant={chooseTitleVariant(measurement.name)}>
@@ -25,8 +27,10 @@ export function DetailHeading({ measurement }) {
         </AppText>
       )}
       <View className="flex-row flex-wrap gap-x-3">
-        <AppText variant="caption">{t("detail.createdAt", { date: formatDate(measurement.createdAt) })}</AppText>
-        <AppText variant="caption">{t("detail.updatedAt", { date: formatDate(measurement.updatedAt) })}</AppText>
+        <AppText variant="caption">{t("detail.createdAt", { date: createdDate })}</AppText>
+        {updatedDate !== createdDate && (
+          <AppText variant="caption">{t("detail.updatedAt", { date: updatedDate })}</AppText>
+        )}
       </View>
     </View>
   );

@@ -1,12 +1,9 @@
-import { useState } from "react";
 import { View } from "react-native";
-import { Icon } from "../../components/Icon";
 import { LockableRow } from "../../components/premium/LockableRow";
 import { RowGroup } from "../../components/RowGroup";
 import { Section } from "../../components/Section";
 import { useLocalizer } from "../../state/AppContext";
 import { EXPORT_FORMATS } from "../../utils/formats/export/exportFormats";
-import { COLORS } from "../../utils/theme";
 
 const FORMAT_GROUPS = {
   documents: [
@@ -25,13 +22,8 @@ const FORMAT_GROUPS = {
   ],
 };
 
-// In a narrower list, the badge's text would leave the title too little room.
-const MIN_WIDTH_FOR_BADGE = 320;
-
 export function FormatList({ hasHoles, isDisabled, onSelect }) {
   const { t } = useLocalizer();
-  const [isNarrow, setIsNarrow] = useState(false);
-  const lockMark = isNarrow ? <Icon name="lock-closed" size={18} color={COLORS.warning} /> : undefined;
 
   const renderRow = ({ format, icon, tint }) => (
     <LockableRow
@@ -43,12 +35,11 @@ export function FormatList({ hasHoles, isDisabled, onSelect }) {
       isDisabled={isDisabled}
       onPress={() => onSelect(format)}
       feature={EXPORT_FORMATS[format].premiumFeature}
-      lockMark={lockMark}
     />
   );
 
   return (
-    <View className="gap-4" onLayout={({ nativeEvent }) => setIsNarrow(nativeEvent.layout.width < MIN_WIDTH_FOR_BADGE)}>
+    <View className="gap-4">
       {Object.entries(FORMAT_GROUPS).map(([group, rows]) => (
         <Section key={group} title={t(`export.groups.${group}`)}>
           <RowGroup>{rows.map(renderRow)}</RowGroup>

@@ -22,7 +22,7 @@ export function ContainerRow({ container, onLongPress }) {
         />
       }
       name={name}
-      details={counts.filter(Boolean)}
+      details={[counts.filter(Boolean).join(" · ")]}
       valueText={formatAreaValue(areaM2)}
       unitText={getAreaUnitSymbol()}
       onPress={() =>

@@ -110,9 +110,8 @@ export function LibraryBrowser({ scope, summaryQuery, title, listContainerPage, 
         <AppText variant="row" aria-live="polite" numberOfLines={2} className="flex-1 pl-1">
           {t("library.selectedCount", { count: selectedIds.size })}
         </AppText>
-        <Button
-          variant="plain"
-          className="max-w-[50%]"
+        <IconButton
+          icon="checkmark-done"
           label={t("library.selectAll")}
           onPress={() => library.listMeasurementIds(filter).then(selectIds, showError)}
         />

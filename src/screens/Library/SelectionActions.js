@@ -26,12 +26,14 @@ export function SelectionActions({ selectedIds, measurements, folderId, onDone }
   return (
     <View className="flex-row gap-2">
       <ActionTile
+        isCompact
         icon="pencil-outline"
         label={t("common.edit")}
         isDisabled={!onlyMeasurement}
         onPress={() => openActionMenu(onlyMeasurement.name, listEditActions(onlyMeasurement))}
       />
       <ActionTile
+        isCompact
         icon="folder-open-outline"
         tint="cyan"
         label={t("library.move")}
@@ -39,6 +41,7 @@ export function SelectionActions({ selectedIds, measurements, folderId, onDone }
         onPress={() => moveMeasurements(scope.measurementIds, folderId)}
       />
       <ActionTile
+        isCompact
         icon="share-outline"
         tint="green"
         label={t("library.export")}
@@ -46,6 +49,7 @@ export function SelectionActions({ selectedIds, measurements, folderId, onDone }
         onPress={() => navigation.navigate("Export", { scope })}
       />
       <ActionTile
+        isCompact
         icon="trash-outline"
         tint="red"
         label={t("common.delete")}

@@ -42,7 +42,7 @@ export function ScopeMap({ scope, summary }) {
     queryFn: () =>
       bounds ? library.listMeasurementsInBounds(bounds, MAX_DRAWN_PLOT_COUNT, scope) : library.listMeasurements(scope),
     placeholderData: keepPreviousData,
-    enabled: viewport !== null,
+    enabled: !followsCamera || viewport !== null,
   });
   const plots = useMemo(
     () =>
@@ -52,7 +52,14 @@ export function ScopeMap({ scope, summary }) {
     [query.data, viewport],
   );
   const drawing = useMemo(() => mergeDrawings(plots.map((plot) => createPlotDrawing(plot.id, plot))), [plots]);
-  const isTruncated = followsCamera && plots.length === MAX_DRAWN_PLOT_COUNT;
+
+  function describeStatus() {
+    if (query.isPending) {
+      return t("common.loading");
+    }
+    const isTruncated = followsCamera && plots.length === MAX_DRAWN_PLOT_COUNT;
+    return isTruncated ? t("libraryMap.truncated", { maxCount: MAX_DRAWN_PLOT_COUNT }) : t("libraryMap.hint");
+  }
 
   function openTappedPlot(point) {
     const plot = findTappedPlot(plots, point, viewport);
@@ -108,7 +115,7 @@ export function ScopeMap({ scope, summary }) {
           {totals.length > 0 && <AppText variant="label">{totals.join(" · ")}</AppText>}
           {!isEnlargedPreview && (
             <AppText variant="caption" className="text-secondary-on-glass">
-              {isTruncated ? t("libraryMap.truncated", { maxCount: MAX_DRAWN_PLOT_COUNT }) : t("libraryMap.hint")}
+              {describeStatus()}
             </AppText>
           )}
           {query.isError && (

@@ -2,47 +2,31 @@ import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "../../components/AppText";
 import { EmptyState } from "../../components/EmptyState";
 import { NameSheet } from "../../components/library/NameSheet";
 import { StatusBarScrim } from "../../components/map/StatusBarScrim";
-import { Notice } from "../../components/Notice";
 import { useOverlays } from "../../components/overlays/useOverlays";
 import { ScrollScreen } from "../../components/Screen";
 import { useTileStore } from "../../components/tiles/useTileStore";
-import { TopBar } from "../../components/TopBar";
+import { TOP_BAR_HEIGHT, TopBar } from "../../components/TopBar";
 import { TranslucentPanel } from "../../components/TranslucentPanel";
 import { useLocalizer, usePlatform, useServices, useStores } from "../../state/AppContext";
 import { MAX_REGION_NAME_LENGTH } from "../../utils/schemas/tileSchemas";
 import { estimateRegion } from "../../utils/tiles/regionEstimate";
-import { MAX_REGION_TILE_COUNT, MIN_REGION_ZOOM } from "../../utils/tiles/regionTiles";
+import { MIN_REGION_ZOOM } from "../../utils/tiles/regionTiles";
 import { computeSourceId, listDownloadableSources } from "../../utils/tiles/tileSources";
 import { RegionControls } from "./RegionControls";
-import { formatRadius, formatSourceName } from "./regionLabels";
+import { formatSourceName } from "./regionLabels";
 import { RegionMap } from "./RegionMap";
 
 const DEFAULT_EXTENT = { radiusKm: 2, minZoom: MIN_REGION_ZOOM, maxZoom: 18 };
 const ESTIMATED_PANEL_HEIGHT = 265;
 const PANEL_MARGIN = 12;
 
-function describeRemedy(localizer, { radiusKm, maxZoom }) {
-  const { t } = localizer;
-  if (!radiusKm) {
-    return maxZoom ? t("newRegion.remedies.reduceZoom", { maxZoom }) : t("newRegion.remedies.reduceBoth");
-  }
-  const radius = formatRadius(localizer, radiusKm);
-  return maxZoom
-    ? t("newRegion.remedies.reduceRadiusOrZoom", { radius, maxZoom })
-    : t("newRegion.remedies.reduceRadius", { radius });
-}
-
-function describeProblem(localizer, problem) {
-  const reason = localizer.t(`newRegion.problems.${problem.code}`, { maxTileCount: MAX_REGION_TILE_COUNT });
-  return `${reason} ${describeRemedy(localizer, problem)}`;
-}
-
 function RegionChooser({ sources, onCreated }) {
   const localizer = useLocalizer();
-  const { t, formatError } = localizer;
+  const { t } = localizer;
   const insets = useSafeAreaInsets();
   const { openOverlay, chooseOption } = useOverlays();
   const { offlineRegions } = useServices();
@@ -93,41 +77,32 @@ function RegionChooser({ sources, onCreated }) {
     }
   }
 
-  function renderNotice() {
-    if (basis.isError) {
-      const action = { label: t("common.retry"), onPress: basis.refetch };
-      return <Notice tone="error" message={formatError(basis.error)} action={action} />;
-    }
-    return estimate?.problem ? (
-      <Notice tone="warning" message={describeProblem(localizer, estimate.problem)} />
-    ) : (
-      <Notice icon="move" message={t("newRegion.hint")} />
-    );
-  }
-
-  // The notice floats at the top: inside the panel it would change the map's padding, and so move the circle.
   return (
     <View className="flex-1">
       <RegionMap
         region={region}
         sourceId={sourceId}
-        padding={{ top: insets.top + 56, right: 0, bottom: panelBottom + panelHeight, left: 0 }}
+        padding={{ top: insets.top + TOP_BAR_HEIGHT, right: 0, bottom: panelBottom + panelHeight, left: 0 }}
         onCenterChange={setCenter}
       />
       <StatusBarScrim />
       <TopBar isFloating />
       <View
-        pointerEvents="box-none"
-        className="absolute left-[68px] right-3 items-start"
-        style={{ top: insets.top + 10 }}
+        pointerEvents="none"
+        className="absolute left-[68px] right-3 items-start justify-center"
+        style={{ top: insets.top, minHeight: TOP_BAR_HEIGHT }}
       >
-        {renderNotice()}
+        <AppText variant="caption" className="overflow-hidden rounded-button bg-white/95 px-3 py-1.5 text-ink">
+          {t("newRegion.hint")}
+        </AppText>
       </View>
-      <View pointerEvents="box-none" className="absolute left-3 right-3 max-h-[55%]" style={{ bottom: panelBottom }}>
+      <View pointerEvents="box-none" className="absolute left-3 right-3 max-h-[62%]" style={{ bottom: panelBottom }}>
         <TranslucentPanel onLayout={({ nativeEvent }) => setPanelHeight(Math.round(nativeEvent.layout.height))}>
           <RegionControls
             region={region}
             estimate={estimate}
+            estimateError={basis.error}
+            onRetryEstimate={basis.refetch}
             onChange={(changes) => setExtent({ ...extent, ...changes })}
             onChooseSource={chooseSource}
             onDownload={startDownload}

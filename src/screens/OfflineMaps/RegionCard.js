@@ -64,20 +64,22 @@ function RegionActions({ region, onOpen }) {
     }
   }
 
-  const buttonProps = { variant: "tinted", className: "min-h-touch shrink grow px-3" };
+  const buttonProps = { variant: "tinted", className: "min-h-touch max-w-full grow px-3" };
   const resumeLabel = storedTileCount > 0 ? t("offlineMaps.resume") : t("offlineMaps.download");
   return (
     <View className="flex-row items-center gap-2">
-      {storedTileCount > 0 && <Button {...buttonProps} label={t("offlineMaps.open")} onPress={onOpen} />}
-      {(status === "queued" || status === "downloading") && (
-        <Button
-          {...buttonProps}
-          label={t("common.cancel")}
-          onPress={() => offlineRegions.cancelDownload(id).catch(showError)}
-        />
-      )}
-      {status === "failed" && <Button {...buttonProps} label={t("common.retry")} onPress={retryDownload} />}
-      {status === "cancelled" && <Button {...buttonProps} label={resumeLabel} onPress={retryDownload} />}
+      <View className="flex-1 flex-row flex-wrap gap-2">
+        {storedTileCount > 0 && <Button {...buttonProps} label={t("offlineMaps.open")} onPress={onOpen} />}
+        {(status === "queued" || status === "downloading") && (
+          <Button
+            {...buttonProps}
+            label={t("common.cancel")}
+            onPress={() => offlineRegions.cancelDownload(id).catch(showError)}
+          />
+        )}
+        {status === "failed" && <Button {...buttonProps} label={t("common.retry")} onPress={retryDownload} />}
+        {status === "cancelled" && <Button {...buttonProps} label={resumeLabel} onPress={retryDownload} />}
+      </View>
       <IconButton
         variant="plain"
         icon="trash-outline"

@@ -2,19 +2,54 @@ import { ScrollView, View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Chip } from "../../components/Chip";
+import { Notice } from "../../components/Notice";
 import { SliderRow } from "../../components/tiles/SliderRow";
 import { useLocalizer } from "../../state/AppContext";
 import { RADIUS_STEPS_KM } from "../../utils/tiles/regionEstimate";
 import { MAX_REGION_ZOOM, MIN_REGION_ZOOM } from "../../utils/tiles/regionTiles";
-import { formatRadius, formatSourceName } from "./regionLabels";
+import { describeProblem, formatRadius, formatSourceName } from "./regionLabels";
 
 /** The content of the New Region panel. `estimate` is undefined while it loads. */
-export function RegionControls({ region, estimate, onChange, onChooseSource, onDownload }) {
+export function RegionControls({
+  region,
+  estimate,
+  estimateError,
+  onRetryEstimate,
+  onChange,
+  onChooseSource,
+  onDownload,
+}) {
   const localizer = useLocalizer();
-  const { t, formatBytes, formatNumber } = localizer;
+  const { t, formatBytes, formatError, formatNumber } = localizer;
   const { source, radiusKm, minZoom, maxZoom } = region;
   const sourceName = formatSourceName(localizer, source);
   const zoomRange = { min: MIN_REGION_ZOOM, max: Math.min(MAX_REGION_ZOOM, source.maxZoom) };
+
+  // A message replaces the button, because a small screen has no room for both beside the circle and the sliders.
+  function renderFooter() {
+    if (estimateError) {
+      const action = { label: t("common.retry"), onPress: onRetryEstimate };
+      return <Notice tone="error" message={formatError(estimateError)} action={action} />;
+    }
+    if (estimate?.problem) {
+      return (
+        <View aria-live="polite" className="min-h-12 justify-center rounded-button bg-warning-tint px-3 py-1.5">
+          <AppText variant="caption" className="font-semibold text-warning">
+            {describeProblem(localizer, estimate.problem)}
+          </AppText>
+        </View>
+      );
+    }
+    return (
+      <Button
+        icon="cloud-download-outline"
+        label={t("offlineMaps.download")}
+        isDisabled={!estimate}
+        onPress={onDownload}
+      />
+    );
+  }
+
   return (
     <>
       <ScrollView>
@@ -59,13 +94,7 @@ export function RegionControls({ region, estimate, onChange, onChooseSource, onD
           onChange={(zoom) => onChange({ minZoom: Math.min(zoom, minZoom), maxZoom: zoom })}
         />
       </ScrollView>
-      <Button
-        className="mt-1"
-        icon="cloud-download-outline"
-        label={t("offlineMaps.download")}
-        isDisabled={!estimate || estimate.problem !== null}
-        onPress={onDownload}
-      />
+      <View className="mt-1">{renderFooter()}</View>
     </>
   );
 }

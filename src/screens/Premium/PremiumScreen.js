@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -9,12 +10,14 @@ import { Notice } from "../../components/Notice";
 import { TapTarget } from "../../components/TapTarget";
 import { TopBar } from "../../components/TopBar";
 import { useLocalizer, useStores } from "../../state/AppContext";
-import { COLORS } from "../../utils/theme";
+import { ACCENT_GRADIENT, COLORS } from "../../utils/theme";
 import { ActivePlanCard } from "./ActivePlanCard";
 import { BenefitList } from "./BenefitList";
 import { PlanOffer } from "./PlanOffer";
-import { PremiumBackdrop } from "./PremiumBackdrop";
+import { PremiumHeading } from "./PremiumHeading";
 import { usePurchaseFlow } from "./usePurchaseFlow";
+
+const GRADIENT_HEIGHT = 260;
 
 function LegalLink({ page, navigation }) {
   const { t } = useLocalizer();
@@ -49,7 +52,12 @@ export function PremiumScreen({ navigation }) {
   return (
     <View className="flex-1 bg-background">
       <FocusedStatusBar style="light" />
-      <PremiumBackdrop />
+      <LinearGradient
+        colors={ACCENT_GRADIENT}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0.8 }}
+        style={{ position: "absolute", width: "100%", height: insets.top + GRADIENT_HEIGHT }}
+      />
       <TopBar
         leading={
           <IconButton
@@ -63,17 +71,7 @@ export function PremiumScreen({ navigation }) {
       />
       {/* A new plan starts again at the top, where its status is. */}
       <ScrollView key={plan} contentContainerClassName="grow" bounces={false}>
-        <View className="w-full max-w-content self-center px-5 pb-3 pt-5">
-          <AppText
-            role="heading"
-            aria-label={t("premium.title")}
-            variant="title"
-            maxFontSizeMultiplier={1.2}
-            className="text-white"
-          >
-            {t("premium.title").replace(" ", "\n")}
-          </AppText>
-        </View>
+        <PremiumHeading />
         <View className="grow rounded-t-panel bg-background" style={{ paddingBottom: insets.bottom }}>
           <View className="w-full max-w-content grow gap-5 self-center px-5 pt-5">
             {premium && <ActivePlanCard entitlement={entitlement} />}
