@@ -7,6 +7,7 @@ import { COLORS, MAX_CONTENT_WIDTH } from "../../utils/theme";
 import { AppText } from "../AppText";
 import { IconButton } from "../IconButton";
 import { KeyboardAvoider } from "../KeyboardAvoider";
+import { useIsShortScreen } from "../useIsShortScreen";
 import { Backdrop } from "./Backdrop";
 import { Dialog } from "./Dialog";
 import { useOverlayTransition } from "./OverlayHost";
@@ -26,6 +27,7 @@ export function Sheet({ title, subtitle, footer, hasUnsavedInput = false, isScro
   const { t } = useLocalizer();
   const { openOverlay } = useStores().overlays.getState();
   const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   const transition = useOverlayTransition();
   const dragOffset = useSharedValue(0);
 
@@ -78,7 +80,12 @@ export function Sheet({ title, subtitle, footer, hasUnsavedInput = false, isScro
                   <View className="h-1 w-10 self-center rounded-full bg-disabled" />
                   <View className="flex-row items-center gap-3">
                     <View className="flex-1">
-                      <AppText role="heading" variant="heading" numberOfLines={2}>
+                      <AppText
+                        role="heading"
+                        variant={isShortScreen ? "row" : "heading"}
+                        className="font-extrabold"
+                        numberOfLines={2}
+                      >
                         {title}
                       </AppText>
                       {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}

@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit";
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -11,8 +12,9 @@ import { IconButton } from "../IconButton";
 import { TapTarget } from "../TapTarget";
 import { TONES } from "../tones";
 
-const CONFIRMATION_DURATION_MS = 2500;
-const READING_DURATION_MS = 7000;
+const MIN_DURATION_MS = 2500;
+const MAX_DURATION_MS = 7000;
+const DURATION_PER_CHARACTER_MS = 90;
 const TOP_MARGIN = 6;
 const FRAME_STYLE = { width: "100%", maxWidth: MAX_CONTENT_WIDTH };
 
@@ -30,7 +32,8 @@ function ToastCard({ toast, onHide }) {
     if (tone === "error") {
       haptics.playError();
     }
-    const timer = setTimeout(onHide, tone === "success" && !action ? CONFIRMATION_DURATION_MS : READING_DURATION_MS);
+    const readingDurationMs = clamp(message.length * DURATION_PER_CHARACTER_MS, MIN_DURATION_MS, MAX_DURATION_MS);
+    const timer = setTimeout(onHide, tone === "success" && !action ? readingDurationMs : MAX_DURATION_MS);
     return () => clearTimeout(timer);
   }, [action, haptics, message, onHide, opacity, tone]);
 

@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit";
 import { useOverlays } from "../../components/overlays/useOverlays";
 import { usePlatform, useStores } from "../../state/AppContext";
 import { getActiveRing, getRing } from "../../utils/draftEdits";
@@ -7,7 +8,8 @@ import { useInputMode } from "./useInputMode";
 
 // In screen points.
 const DOUBLE_TAP_DISTANCE = 16;
-const FIT_MARGIN = 64;
+const MIN_FIT_MARGIN = 24;
+const MAX_FIT_MARGIN = 64;
 const REVEAL_MARGIN = 40;
 
 // Below this zoom a field is too small to work on.
@@ -52,7 +54,9 @@ export function useMapCommands(mapRef, { findSnap, coveredHeight }) {
 
   function fitBounds(bounds) {
     const viewport = getViewport();
-    centerAboveCard(fitCameraToBounds(bounds, { ...viewport, height: viewport.height - coveredHeight }, FIT_MARGIN));
+    const height = viewport.height - coveredHeight;
+    const margin = clamp((height - viewport.padding.top - viewport.padding.bottom) / 6, MIN_FIT_MARGIN, MAX_FIT_MARGIN);
+    centerAboveCard(fitCameraToBounds(bounds, { ...viewport, height }, margin));
   }
 
   function appendSnappedVertex(point) {
