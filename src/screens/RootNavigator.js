@@ -23,10 +23,13 @@ import { SplitScreen } from "./Split/SplitScreen";
 
 const Stack = createNativeStackNavigator();
 
+// On iOS 26 a rightward drag anywhere goes back by default, which competes with maps, sliders and photos.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 // No screen is presented as a modal: on iOS a modal would cover the overlay host.
 export function RootNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Map" component={MapScreen} />
       <Stack.Screen name="Search" component={SearchScreen} options={{ animation: "fade" }} />
       <Stack.Screen name="Library" component={LibraryScreen} />
