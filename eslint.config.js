@@ -74,8 +74,10 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["**/*.config.js", "scripts/**", "plugins/**", "bench/**", "test/**"],
+    files: ["**/*.config.js", "scripts/**", "plugins/**", "bench/**", "dev/server/**", "test/**"],
     languageOptions: { globals: globals.node },
+    // That rule is for bundled code, in which Metro inlines each variable.
+    rules: { "expo/no-env-var-destructuring": "off" },
   },
   { files: ["test/**"], languageOptions: { globals: globals.jest } },
 ]);
