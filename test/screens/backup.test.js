@@ -39,6 +39,13 @@ test("shows what the backup will hold, and when the last one was made", async ()
   expect(platform.shareSheet.sharedFiles).toHaveLength(1);
 });
 
+test("an empty library ends with the restore button", async () => {
+  await openBackupScreen(() => {});
+
+  expect(screen.getAllByRole("button").at(-1)).toHaveAccessibleName("Restore from a file");
+  expect(screen.getByRole("button", { name: "Back up now" })).toBeOnTheScreen();
+});
+
 test("says how much space a backup needs on a full disk", async () => {
   const { platform } = await openBackupScreen();
   platform.fileSystem.setDiskFull(true);

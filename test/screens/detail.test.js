@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 import { answerDialog, renderDetail, typeText } from "../support/library";
 import { findMap, pressControl } from "../support/renderApp";
@@ -65,6 +65,16 @@ test("a rise of 9 in 12 makes the sloped area a quarter larger", async () => {
 
   await screen.findByText("36.9° · 9 in 12");
   expectFigure("Sloped area", "1.25 ha");
+});
+
+test("the pitch opens as a rise when lengths are in feet", async () => {
+  const app = await renderDetail({ roofPitchDeg: 45 });
+  await act(async () => app.stores.settings.getState().updateSettings({ lengthUnit: "ft" }));
+
+  await pressControl(/^Roof pitch/);
+
+  expect(screen.getByRole("radio", { name: "Rise in 12" })).toBeChecked();
+  expect(screen.getByDisplayValue("12")).toBeOnTheScreen();
 });
 
 test("a pitch of 90° is refused with the range", async () => {

@@ -91,6 +91,12 @@ export function BackupScreen() {
     return <RestoreView backup={openedBackup} onClose={closeRestoreView} />;
   }
 
+  const backUpAction = { icon: "share-outline", label: t("backup.create"), onPress: () => sharing.mutate() };
+  const restoreAction = { icon: "download-outline", label: t("backup.open"), onPress: () => opening.mutate() };
+  // An empty library is most likely a new phone.
+  const isEmpty = countsQuery.isSuccess && Object.values(countsQuery.data).every((count) => count === 0);
+  const [primaryAction, secondaryAction] = isEmpty ? [restoreAction, backUpAction] : [backUpAction, restoreAction];
+
   const runningTask = [sharing, opening].find(({ isPending }) => isPending);
   const footer = (
     <>
@@ -103,7 +109,7 @@ export function BackupScreen() {
           onCancel={runningTask.cancel}
         />
       ) : (
-        <Button icon="share-outline" label={t("backup.create")} onPress={() => sharing.mutate()} />
+        <Button {...primaryAction} />
       )}
     </>
   );
@@ -120,12 +126,12 @@ export function BackupScreen() {
       </Section>
       <RowGroup>
         <OptionRow
-          icon="download-outline"
+          icon={secondaryAction.icon}
           tint="green"
-          title={t("backup.open")}
-          subtitle={t("backup.openSubtitle")}
+          title={secondaryAction.label}
+          subtitle={!isEmpty && t("backup.openSubtitle")}
           isDisabled={Boolean(runningTask)}
-          onPress={() => opening.mutate()}
+          onPress={secondaryAction.onPress}
         />
       </RowGroup>
     </ScrollScreen>

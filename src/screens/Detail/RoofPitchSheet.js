@@ -6,13 +6,14 @@ import { Sheet } from "../../components/overlays/Sheet";
 import { useOverlays } from "../../components/overlays/useOverlays";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { TextField } from "../../components/TextField";
-import { useLocalizer } from "../../state/AppContext";
+import { useLocalizer, useSettings } from "../../state/AppContext";
 import {
   computeSlopedArea,
   convertPitchToRise,
   convertRiseToPitch,
   MAX_ROOF_PITCH_DEG,
 } from "../../utils/geometry/roofPitch";
+import { LENGTH_UNITS } from "../../utils/units/lengthUnits";
 
 const NOTATIONS = {
   degrees: { max: MAX_ROOF_PITCH_DEG, convertToPitch: identity, convertFromPitch: identity },
@@ -28,8 +29,11 @@ export function RoofPitchSheet({ measurement, onClose }) {
   const { showToast } = useOverlays();
   const update = useMeasurementUpdate(measurement.id);
   const hasPitch = measurement.roofPitchDeg !== null;
-  const [notation, setNotation] = useState("degrees");
-  const [text, setText] = useState(hasPitch ? formatNumberInput(measurement.roofPitchDeg) : "");
+  const lengthUnit = useSettings((settings) => settings.lengthUnit);
+  const [notation, setNotation] = useState(LENGTH_UNITS[lengthUnit].edgeUnit === "ft" ? "rise" : "degrees");
+  const [text, setText] = useState(
+    hasPitch ? formatNumberInput(NOTATIONS[notation].convertFromPitch(measurement.roofPitchDeg)) : "",
+  );
   // Kept apart from the text, which a change of notation rounds. It is null while the text is not a valid pitch.
   const [pitchDeg, setPitchDeg] = useState(measurement.roofPitchDeg);
   const [isEdited, setIsEdited] = useState(false);

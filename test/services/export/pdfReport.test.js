@@ -118,6 +118,16 @@ test("opens a report of several with a summary, whose total area omits lines", a
   ]);
 });
 
+test("totals the sloped area in the summary, counting a plot without a pitch as flat", async () => {
+  await createExportedMeasurement(app, { name: "Gable", roofPitchDeg: 60 });
+
+  const { listTexts, tables } = await readReport(await createExportedMeasurement(app));
+
+  expect(listTexts("b").slice(0, 3)).toEqual(["2.00 ha", expect.stringMatching(/ m²$/), "3.00 ha"]);
+  expect(tables[0].header[4]).toBe("Sloped area");
+  expect(tables[0].rows.map((row) => row[4])).toEqual(["2.00 ha", "1.00 ha"]);
+});
+
 test("lists saved shares and the cuts between them", async () => {
   const measurement = await createExportedMeasurement(app);
   const parameters = { method: "percentages", fractions: [0.25, 0.75], bearingDeg: 0 };

@@ -2,6 +2,15 @@
 import { sumBy } from "es-toolkit";
 import { computeSlopedArea, convertPitchToRise } from "../../../geometry/roofPitch";
 
+export function hasRoofPitch({ kind, roofPitchDeg }) {
+  return kind === "area" && roofPitchDeg !== null;
+}
+
+/** A plot without a pitch counts as flat. */
+export function computeSurfaceArea({ areaM2, roofPitchDeg }) {
+  return computeSlopedArea(areaM2, roofPitchDeg ?? 0);
+}
+
 function listAreaFigures(label, areaM2, localizer) {
   const { t, formatArea, formatCompoundArea, formatUnitDefinition, getAreaUnitSymbol } = localizer;
   const squareMeters = `${localizer.formatFixed(areaM2, 2)} ${getAreaUnitSymbol("m2")}`;
@@ -28,9 +37,9 @@ export function listMeasurementFigures({ kind, points, holes, areaM2, perimeterM
 }
 
 export function listMeasurementDetails(measurement, excludedAreaM2, localizer) {
-  const { kind, holes, areaM2, roofPitchDeg, accuracyM, source, updatedAt } = measurement;
+  const { holes, areaM2, roofPitchDeg, accuracyM, source, updatedAt } = measurement;
   const { t, formatArea, formatDate, formatEdgeLength, formatNumber } = localizer;
-  const hasPitch = kind === "area" && roofPitchDeg !== null;
+  const hasPitch = hasRoofPitch(measurement);
   return [
     holes.length > 0 && { label: t("report.grossArea"), value: formatArea(areaM2 + excludedAreaM2) },
     holes.length > 0 && { label: t("report.excludedArea"), value: formatArea(excludedAreaM2) },
@@ -49,12 +58,15 @@ export function listMeasurementDetails(measurement, excludedAreaM2, localizer) {
 }
 
 export function listTotalFigures(measurements, localizer) {
-  const { t, formatLength, formatNumber } = localizer;
+  const { t, formatArea, formatLength, formatNumber } = localizer;
   const lines = measurements.filter(({ kind }) => kind === "line");
   const totalAreaM2 = sumBy(measurements, ({ areaM2 }) => areaM2);
   const totalLengthM = sumBy(lines, ({ perimeterM }) => perimeterM);
   return [
     ...(lines.length < measurements.length ? listAreaFigures(t("report.totalArea"), totalAreaM2, localizer) : []),
+    ...(measurements.some(hasRoofPitch)
+      ? [{ label: t("report.slopedArea"), value: formatArea(sumBy(measurements, computeSurfaceArea)) }]
+      : []),
     ...(lines.length > 0 ? [{ label: t("report.totalLength"), value: formatLength(totalLengthM) }] : []),
     { label: t("report.measurements"), value: formatNumber(measurements.length) },
   ];

@@ -46,7 +46,7 @@ td { white-space: nowrap; border-bottom: 1px solid ${COLORS.control}; }
 tr:last-child td { border-bottom-color: ${COLORS.ink}; }
 .number, .text, .name { text-align: left; }
 .number { font-weight: 700; }
-.name { width: 40%; max-width: 0; overflow: hidden; text-overflow: ellipsis; }
+.name { width: 30%; max-width: 0; overflow: hidden; text-overflow: ellipsis; }
 td + .number, th + .number { border-left: 1px solid ${COLORS.ink}; }
 .photos { display: flex; gap: 12px; }
 .photos figure { width: calc(50% - 6px); }

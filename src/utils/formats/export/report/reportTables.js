@@ -4,6 +4,7 @@ import { listCutEnds } from "../../../geometry/split/splitLabelLayout";
 import { mapInSeries } from "../../../mapInSeries";
 import { formatVertexNumber, measureOutgoingEdge } from "../features";
 import { renderCaption, renderRow, renderTable } from "./reportBlocks";
+import { computeSurfaceArea, hasRoofPitch } from "./reportFacts";
 
 const COORDINATE_DECIMAL_PLACES = 9;
 const BEARING_DECIMAL_PLACES = 2;
@@ -28,15 +29,19 @@ export function createReportTables({ localizer, coordFormat, mapPoints }) {
   const listAreaCells = (areaM2) => [formatArea(areaM2), localizer.formatFixed(areaM2, 2)];
 
   function renderSummaryTable(measurements) {
+    const hasSlopedColumn = measurements.some(hasRoofPitch);
     const columns = [
       { title: t("report.number"), className: "number" },
       { title: t("common.name"), className: "name" },
       ...areaColumns,
+      ...(hasSlopedColumn ? [{ title: t("report.slopedArea") }] : []),
       { title: t("report.perimeterOrLength") },
       { title: t("common.points") },
     ];
-    const rowsHtml = measurements.map(({ name, kind, points, areaM2, perimeterM }, index) => {
-      const areaCells = kind === "line" ? ["–", "–"] : listAreaCells(areaM2);
+    const rowsHtml = measurements.map((measurement, index) => {
+      const { name, kind, points, areaM2, perimeterM } = measurement;
+      const slopedCells = hasSlopedColumn ? [formatArea(computeSurfaceArea(measurement))] : [];
+      const areaCells = [...listAreaCells(areaM2), ...slopedCells].map((text) => (kind === "line" ? "–" : text));
       const cells = [String(index + 1), name, ...areaCells, formatLength(perimeterM), formatNumber(points.length)];
       return renderRow(columns, cells);
     });
