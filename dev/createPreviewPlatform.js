@@ -2,11 +2,11 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { asyncNoop, noop } from "es-toolkit";
 import { version } from "../package.json";
 import { clipboard } from "../src/platform/clipboard";
-import { openDatabase } from "../src/platform/openDatabase";
 import { createDevelopmentBilling } from "./fakeBilling";
 import { LeafletMapSurface } from "./map/LeafletMapSurface";
 import { fetchDirectoryZoomRange } from "./map/localTiles";
 import { PlaceholderAdBanner } from "./PlaceholderAdBanner";
+import { openPreviewDatabase } from "./standIns/database";
 import { createPreviewDevice } from "./standIns/device";
 import { createPreviewDocumentPicker } from "./standIns/documentPicker";
 import { createPreviewFileSystem } from "./standIns/fileSystem";
@@ -43,7 +43,7 @@ export async function createPreviewPlatform() {
     keyValueStorage: AsyncStorage,
     location: createPreviewLocation(),
     network: createPreviewNetwork(),
-    openDatabase,
+    openDatabase: openPreviewDatabase,
     openGazetteer: openPreviewGazetteer,
     pdfRenderer: createPreviewPdfRenderer(fileSystem),
     photoPicker: createPreviewPhotoPicker(fileSystem),

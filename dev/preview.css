@@ -66,6 +66,16 @@
   font: 600 13px Inter;
 }
 
+.dev-panel button:disabled {
+  opacity: 0.4;
+}
+
+/* At a fractional zoom or pixel ratio, the background would show between the tiles' antialiased edges. */
+.leaflet-container canvas.leaflet-tile {
+  width: 257px !important;
+  height: 257px !important;
+}
+
 /* A phone draws no focus ring round a text field. */
 .preview-phone :is(input, textarea) {
   outline: none;

@@ -1,5 +1,6 @@
 import { createStore } from "zustand";
 import { persist } from "zustand/middleware";
+import { AppError } from "../src/utils/AppError";
 
 /** The conditions that the stand-ins simulate and the dev panel sets. */
 export const simulation = createStore(
@@ -19,3 +20,9 @@ export const simulation = createStore(
     { name: "preview-simulation" },
   ),
 );
+
+export function throwIfDiskFull() {
+  if (simulation.getState().isDiskFull) {
+    throw new AppError("disk_full", "simulation.isDiskFull is true");
+  }
+}

@@ -1,6 +1,5 @@
 import { uniq } from "es-toolkit";
-import { AppError } from "../../src/utils/AppError";
-import { simulation } from "../simulation";
+import { simulation, throwIfDiskFull } from "../simulation";
 
 // public/previewFileWorker.js serves this cache under this path.
 const CACHE_NAME = "preview-files";
@@ -17,12 +16,6 @@ async function startFileWorker() {
       serviceWorker.addEventListener("controllerchange", resolve, { once: true });
       active.postMessage("claim");
     });
-  }
-}
-
-function throwIfDiskFull() {
-  if (simulation.getState().isDiskFull) {
-    throw new AppError("disk_full", "simulation.isDiskFull is true");
   }
 }
 

@@ -1,6 +1,6 @@
-import { readFile } from "node:fs/promises";
-import { chooseTool, getVertexHandle, holdAndMove, saveDrawing, tapOffsets } from "./mapActions";
-import { expect, openPreview, pressByKey, test } from "./preview";
+import { downloadFile } from "./files";
+import { chooseTool, getVertexHandle, holdAndMove, readMainFigure, saveDrawing, tapOffsets } from "./mapActions";
+import { expect, openLibraryRows, openPreview, pressByKey, test } from "./preview";
 
 // At the preview's first camera a screen point is 3.257 m, so this square has sides of 651 m.
 const SQUARE_OFFSETS = [
@@ -10,28 +10,15 @@ const SQUARE_OFFSETS = [
   [-100, 100],
 ];
 
-async function readMainFigure(page) {
-  return Number((await page.getByTestId("main-figure").textContent()).replace(",", ""));
-}
-
 async function reopenMeasurement(page, name) {
   await openPreview(page);
-  await pressByKey(page, "map.library");
-  for (const rowName of ["My Project", "General", name]) {
-    await page
-      .getByRole("button", { name: new RegExp(`^${rowName}`) })
-      .last()
-      .click();
-    await expect(page.getByRole("heading", { name: rowName })).toBeVisible();
-  }
+  await openLibraryRows(page, name);
 }
 
 async function exportGeometry(page) {
-  await page.getByRole("button", { name: "Export" }).click();
-  const downloadPromise = page.waitForEvent("download");
-  await page.getByRole("button", { name: /^GeoJSON/ }).click();
-  const { features } = JSON.parse(await readFile(await (await downloadPromise).path(), "utf8"));
-  return features[0].geometry;
+  await pressByKey(page, "library.export");
+  const { buffer } = await downloadFile(page, "export.formats.geojson.title");
+  return JSON.parse(buffer).features[0].geometry;
 }
 
 test.beforeEach(({ page }) => openPreview(page));

@@ -9,10 +9,17 @@ export async function getMapCenter(page) {
 
 /** Clicks the map at each `[x, y]` offset from its center, in screen points. */
 export async function tapOffsets(page, offsets) {
+  // A closing sheet still takes clicks in a browser.
+  await expect(page.getByRole("dialog", { includeHidden: true })).toHaveCount(0);
   const center = await getMapCenter(page);
   for (const [offsetX, offsetY] of offsets) {
     await page.mouse.click(center.x + offsetX, center.y + offsetY);
   }
+}
+
+/** Reads the panel's figure in an English locale. */
+export async function readMainFigure(page) {
+  return Number((await page.getByTestId("main-figure").textContent()).replaceAll(",", ""));
 }
 
 export async function getVertexHandle(page, number) {

@@ -3,11 +3,16 @@ import { escapeRegExp } from "es-toolkit";
 
 export { expect };
 
-/** Playwright's `test`, which also fails when the page throws. */
+/** Playwright's `test`, which also fails when the page throws, or React logs an error that the error boundary caught. */
 export const test = baseTest.extend({
   async page({ page }, provideFixture) {
     const errors = [];
     page.on("pageerror", (error) => errors.push(error));
+    page.on("console", (message) => {
+      if (message.type() === "error" && !message.text().startsWith("Failed to load resource")) {
+        errors.push(message.text());
+      }
+    });
     await provideFixture(page);
     expect(errors).toEqual([]);
   },
@@ -41,8 +46,22 @@ export function translate(page, key, values) {
   return page.evaluate((args) => window.preview.stores.localizer.getState().t(...args), [key, values]);
 }
 
-/** Clicks the control whose accessible name is the text of the locale key `key`, or starts with it and a comma. */
+/**
+ * Clicks the control whose accessible name is the text of the locale key `key`, or starts with it and a comma.
+ * `key` may also be a RegExp of the name.
+ */
 export async function pressByKey(page, key, { role = "button", values } = {}) {
-  const name = new RegExp(`^${escapeRegExp(await translate(page, key, values))}(,|$)`);
+  const name = key instanceof RegExp ? key : new RegExp(`^${escapeRegExp(await translate(page, key, values))}(,|$)`);
   await page.getByRole(role, { name }).last().click();
+}
+
+/** Goes from the Map screen to the default folder, and from there to the measurement `measurementName` if given. */
+export async function openLibraryRows(page, measurementName) {
+  await pressByKey(page, "map.library");
+  const projectName = await translate(page, "library.defaultProjectName");
+  const folderName = await translate(page, "library.defaultFolderName");
+  for (const name of [projectName, folderName, measurementName].filter(Boolean)) {
+    await pressByKey(page, new RegExp(`^${name},`));
+    await expect(page.getByRole("heading", { name })).toBeVisible();
+  }
 }

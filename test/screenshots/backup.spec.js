@@ -1,5 +1,5 @@
 import JSZip from "jszip";
-import { chooseBackup, downloadBackup } from "../e2e/backupFiles";
+import { chooseFile, downloadFile } from "../e2e/files";
 import { loadSampleData, navigateTo, pressByKey, setSimulation, translate } from "../e2e/preview";
 import { captureScreen, test } from "./capture";
 
@@ -15,18 +15,18 @@ test("backup and restore", async ({ page }) => {
   await loadSampleData(page);
   await navigateTo(page, "Backup");
   await captureScreen(page, "backup-none-yet");
-  const file = await downloadBackup(page);
+  const file = await downloadFile(page, "backup.create");
   await captureScreen(page, "backup-made");
   await hideToast(page);
 
-  await chooseBackup(page, { ...file, buffer: file.buffer.subarray(0, 1000) });
+  await chooseFile(page, "backup.open", { ...file, buffer: file.buffer.subarray(0, 1000) });
   await captureScreen(page, "backup-refused");
 
-  await chooseBackup(page, file);
+  await chooseFile(page, "backup.open", file);
   await captureScreen(page, "restore");
   await pressByKey(page, "common.back");
 
-  await chooseBackup(page, await removeOnePhoto(file));
+  await chooseFile(page, "backup.open", await removeOnePhoto(file));
   await pressByKey(page, "restore.replace.title", { role: "radio" });
   await captureScreen(page, "restore-missing-photo");
   await pressByKey(page, "restore.replace.action");

@@ -22,6 +22,14 @@ test("reads back what it created, with the net area and the outline's perimeter"
   expect(created.perimeterM).toBeCloseTo(400, 2);
 });
 
+test("a plot that is edited into a line loses its roof pitch", async () => {
+  const { id } = await library.createMeasurement({ ...PLOT, roofPitchDeg: 30 });
+
+  await library.updateMeasurementShape(id, { kind: "line", points: SQUARE_100_M });
+
+  expect((await library.getMeasurement(id)).roofPitchDeg).toBeNull();
+});
+
 test("stores a line with its length and no area", async () => {
   const line = await library.createMeasurement({
     name: "Fence",
