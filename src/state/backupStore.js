@@ -17,10 +17,11 @@ export function createBackupStore({ services, storage, settings, queryClient, sh
   async function runRestore(backup, mode, task) {
     try {
       await tiles.getState().stopDownloads();
+      const editedVersion = await draft.getState().readEditedVersion();
       const result = await services.backup.restoreBackup(backup, mode, task);
       queryClient.invalidateQueries();
       await applyPendingSettings();
-      await draft.getState().reload();
+      await draft.getState().reload(editedVersion);
       return result;
     } finally {
       await tiles.getState().reload();

@@ -127,6 +127,7 @@ test("a surveyor imports a KML, splits it and exports DXF", async ({ page }) => 
     <LinearRing><coordinates>${closeRing(createSquare(100)).join(" ")}</coordinates></LinearRing>
     </outerBoundaryIs></Polygon></Placemark></kml>`;
   await importFile(page, createTextFile("lot.kml", kml), 1);
+  await pressByKey(page, /^Lot 7,/);
   await pressByKey(page, "detail.gridSplit");
   await page.getByRole("textbox", { name: "Cell size" }).fill("50");
   await expect(page.getByText("4 cells").last()).toBeVisible();

@@ -74,6 +74,17 @@ describe("a restore during an edit", () => {
     return { app, emptyBackupBytes };
   }
 
+  test("keeps the edit of a plot that was renamed meanwhile and that a merge leaves alone", async () => {
+    const { app, emptyBackupBytes } = await startEdit();
+    jest.useFakeTimers({ now: Date.now() + 60_000, advanceTimers: true, doNotFake: ["nextTick", "setImmediate"] });
+    await app.services.library.updateMeasurement(app.stores.draft.getState().editing.measurementId, { name: "Top" });
+    jest.useRealTimers();
+
+    await restoreBackupBytes(app, emptyBackupBytes, "merge");
+
+    expect(app.stores.draft.getState().points).toHaveLength(5);
+  });
+
   test("ends the edit of a plot that a replace removes, and returns to the unsaved drawing", async () => {
     const { app, emptyBackupBytes } = await startEdit();
 

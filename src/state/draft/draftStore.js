@@ -83,6 +83,12 @@ export function createDraftStore({ services, showError }) {
       }
     }
 
+    /** Resolves with `updatedAt` of the stored measurement whose edit has changes, or with undefined. */
+    async function readEditedVersion() {
+      const { editing } = get();
+      return editing?.isChanged ? (await library.getMeasurement(editing.measurementId))?.updatedAt : undefined;
+    }
+
     const unpersistedEdits = createEditActions({ set, get, showError, persistDraft: noop });
 
     return {
@@ -104,26 +110,24 @@ export function createDraftStore({ services, showError }) {
         }
       },
 
-      /** Ends an edit whose measurement a restore has changed or removed. The unsaved drawing is not in a backup. */
-      async reload() {
-        const { editing } = get();
-        if (editing) {
-          const measurement = editing.isChanged ? await library.getMeasurement(editing.measurementId) : null;
-          if (measurement?.updatedAt !== editing.updatedAt) {
-            await stopEditing();
-          }
+      readEditedVersion,
+
+      /** Ends an edit after a restore, unless it has changes and `readEditedVersion` still gives `previousVersion`. */
+      async reload(previousVersion) {
+        if (!get().editing?.isChanged || (await readEditedVersion()) !== previousVersion) {
+          await stopEditing();
         }
       },
 
       /** Replaces any other edit. Nothing is written before the first change, because there is nothing to lose. */
       async startEditing(measurement, taskOptions) {
-        const { id, name, color, updatedAt, kind, points, holes, source, accuracyM, areaM2, perimeterM } = measurement;
+        const { id, name, color, kind, points, holes, source, accuracyM, areaM2, perimeterM } = measurement;
         const gpsVertexCount = accuracyM === null ? 0 : points.length;
         const draft = { ...EMPTY_DRAFT, kind, points, holes, source, accuracyM, gpsVertexCount };
         const analysis = await analyzeShape({ ...draft, figures: { areaM2, perimeterM } }, taskOptions);
         await stopEditing();
         await flushDraft();
-        const editing = { measurementId: id, name, color, updatedAt, isChanged: false };
+        const editing = { measurementId: id, name, color, isChanged: false };
         showSession({ ...draft, analysis, editing }, pickSession(get()));
       },
 

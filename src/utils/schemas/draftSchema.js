@@ -6,7 +6,6 @@ const editingSchema = v.object({
   measurementId: v.string(),
   name: v.string(),
   color: v.picklist(Object.keys(PLOT_COLORS)),
-  updatedAt: v.string(),
   isChanged: v.boolean(),
 });
 

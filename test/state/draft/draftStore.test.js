@@ -162,7 +162,7 @@ describe("editing a saved measurement", () => {
     const { app, measurement } = await startWithEdit();
     await app.services.library.deleteScope({ measurementIds: [measurement.id] });
 
-    await getDraft(app).reload();
+    await getDraft(app).reload(measurement.updatedAt);
 
     expect(getDraft(await restartApp(app))).toMatchObject({ editing: null, points: UNSAVED_POINTS });
   });
@@ -172,7 +172,7 @@ describe("editing a saved measurement", () => {
     const restoredMeasurement = { ...measurement, updatedAt: "2020-01-01T00:00:00.000Z" };
     jest.spyOn(app.services.library, "getMeasurement").mockResolvedValue(restoredMeasurement);
 
-    await getDraft(app).reload();
+    await getDraft(app).reload(measurement.updatedAt);
 
     expect(getDraft(app).editing).toBeNull();
   });
@@ -180,7 +180,7 @@ describe("editing a saved measurement", () => {
   test("continues after a reload that left the measurement alone", async () => {
     const { app, measurement } = await startWithEdit();
 
-    await getDraft(app).reload();
+    await getDraft(app).reload(measurement.updatedAt);
 
     expect(getDraft(app).editing.measurementId).toBe(measurement.id);
   });
