@@ -45,7 +45,8 @@ test("a plot is tapped, dragged, converted, saved and found after a reload", asy
 });
 
 test("a double click adds one point, which survives a reload", async ({ page }) => {
-  await page.mouse.dblclick(150, 300);
+  await page.getByTestId("map-surface").dblclick({ position: { x: 150, y: 300 } });
+  await expect(page.getByTestId("readout-detail")).toHaveText("1 point");
   await page.evaluate(() => window.preview.stores.draft.getState().flushDraft());
 
   await openPreview(page);

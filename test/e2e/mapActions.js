@@ -11,6 +11,7 @@ export async function getMapCenter(page) {
 export async function tapOffsets(page, offsets) {
   // A closing sheet still takes clicks in a browser.
   await expect(page.getByRole("dialog", { includeHidden: true })).toHaveCount(0);
+  await page.getByTestId("map-surface").waitFor();
   const center = await getMapCenter(page);
   for (const [offsetX, offsetY] of offsets) {
     await page.mouse.click(center.x + offsetX, center.y + offsetY);
