@@ -30,7 +30,7 @@ test("each level shows its count and area, and a line shows its length", async (
   const app = await renderAppWithPlots([{ name: "North field" }, fence]);
   await app.navigate("Library");
 
-  await pressControl("My Project, 1.00 ha, 1 folder · 2 measurements");
+  await pressControl("My Project, 1.00 ha, 2 measurements");
   await pressControl("General, 1.00 ha, 2 measurements");
 
   expect(await screen.findByRole("button", { name: "Fence, 500 m, Today" })).toBeOnTheScreen();

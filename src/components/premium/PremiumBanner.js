@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { useLocalizer } from "../../state/AppContext";
-import { COLORS } from "../../utils/theme";
 import { AppText } from "../AppText";
-import { Icon } from "../Icon";
 import { IconTile } from "../IconTile";
 import { TapTarget } from "../TapTarget";
 
@@ -34,7 +32,6 @@ export function PremiumBanner() {
           {t("premium.banner.message")}
         </AppText>
       </View>
-      <Icon name="chevron-forward" size={18} color={COLORS.accent} />
     </TapTarget>
   );
 }

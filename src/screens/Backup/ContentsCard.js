@@ -18,7 +18,7 @@ export function ContentsCard({ counts, note }) {
   const { t, formatNumber } = useLocalizer();
   return (
     <Card className="gap-3 p-3.5">
-      <View className="flex-row flex-wrap gap-y-3">
+      <View className="flex-row flex-wrap gap-y-4">
         {ITEMS.map(({ countName, icon, tint }) => {
           const label = t(`backup.counts.${countName}`);
           const count = formatNumber(counts[countName]);

@@ -31,13 +31,13 @@ export const VertexRow = memo(function VertexRow({ ring, index, isClosed }) {
     <View className="w-full max-w-content self-center px-4">
       <View
         className={mergeClassNames(
-          "flex-row items-center gap-3 bg-card py-1.5 pl-3.5 pr-1",
+          "flex-row items-center bg-card py-1.5 pl-3 pr-0.5",
           index === 0 ? "rounded-t-card" : "border-t border-divider",
           isLast && "rounded-b-card",
         )}
       >
         <NumberBadge number={index + 1} />
-        <View accessible className="flex-1">
+        <View accessible className="flex-1 pl-2.5">
           <AppText variant="label" isTabular>
             {formatCoordinate(point)}
           </AppText>

@@ -7,11 +7,7 @@ import { LibraryRow } from "./LibraryRow";
 export function ContainerRow({ container, onLongPress }) {
   const navigation = useNavigation();
   const { t, formatAreaValue, getAreaUnitSymbol } = useLocalizer();
-  const { id, name, projectId, folderCount, measurementCount, areaM2 } = container;
-  const counts = [
-    !projectId && t("library.folderCount", { count: folderCount }),
-    t("common.measurementCount", { count: measurementCount }),
-  ];
+  const { id, name, projectId, measurementCount, areaM2 } = container;
   return (
     <LibraryRow
       leading={
@@ -22,7 +18,7 @@ export function ContainerRow({ container, onLongPress }) {
         />
       }
       name={name}
-      details={[counts.filter(Boolean).join(" · ")]}
+      details={[t("common.measurementCount", { count: measurementCount })]}
       valueText={formatAreaValue(areaM2)}
       unitText={getAreaUnitSymbol()}
       onPress={() =>
