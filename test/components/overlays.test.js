@@ -18,6 +18,16 @@ test("opening a sheet dismisses the keyboard and the toast", async () => {
   expect(screen.queryByText("Message")).toBeNull();
 });
 
+test("the map's hint is hidden while a toast shows", async () => {
+  const hint = /^(Find your land|Tap each corner)/;
+  await renderWithToast({ action: { label: "Action", onPress: jest.fn() } });
+  expect(screen.queryByText(hint)).toBeNull();
+
+  await pressControl("Close");
+
+  expect(screen.getByText(hint)).toBeOnTheScreen();
+});
+
 test("a toast with an action closes without running it", async () => {
   const onPress = jest.fn();
   await renderWithToast({ action: { label: "Action", onPress } });

@@ -34,7 +34,8 @@ test("local unit size", async ({ page }) => {
 });
 
 test("crash", async ({ page }) => {
-  // Split throws during render without its route params.
+  // Split throws during render without its route params, and the error that React logs is expected.
+  page.removeAllListeners("console");
   await navigateTo(page, "Split");
   await page.getByText(await translate(page, "crash.title")).waitFor();
   await captureScreen(page, "crash");

@@ -82,8 +82,8 @@ export function Sheet({ title, subtitle, footer, hasUnsavedInput = false, isScro
                     <View className="flex-1">
                       <AppText
                         role="heading"
-                        variant={isShortScreen ? "row" : "heading"}
-                        className="font-extrabold"
+                        variant="heading"
+                        className={isShortScreen ? "text-[1.1875rem] leading-[1.625rem]" : ""}
                         numberOfLines={2}
                       >
                         {title}

@@ -51,7 +51,7 @@ function ToastCard({ toast, onHide }) {
       >
         <Icon name={TONES[tone].icon} color={COLORS.white} />
         <View className="flex-1 items-start">
-          <AppText variant="label" className="text-[0.875rem] leading-[1.1875rem] text-white">
+          <AppText variant="label" className="py-0.5 text-[0.875rem] leading-[1.1875rem] text-white">
             {message}
           </AppText>
           {action && (

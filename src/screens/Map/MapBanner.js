@@ -28,12 +28,13 @@ function Banner({ icon, message, colors: { color, backgroundColor } = HINT_COLOR
   );
 }
 
-/** Shows the one message that matters most: the crossing warning, or else a hint. */
+/** Shows the one message that matters most: the crossing warning, or else a hint, which yields to a toast. */
 export function MapBanner({ zoom }) {
   const { t } = useLocalizer();
-  const { mapView } = useStores();
+  const { mapView, overlays } = useStores();
   const { mode } = useInputMode();
   const showsFirstUseHint = useStore(mapView, (state) => state.showsFirstUseHint);
+  const hasToast = useStore(overlays, (state) => state.toast !== null);
   const { hasCrossing, isHoleEmpty, isEmpty, isComplete } = useDraft((state) => ({
     hasCrossing: state.kind === "area" && state.analysis.crossing !== null,
     isHoleEmpty: state.isDrawingHole && getActiveRing(state).length === 0,
@@ -49,6 +50,9 @@ export function MapBanner({ zoom }) {
 
   if (hasCrossing) {
     return <Banner icon="warning" message={t("map.edgesCross")} colors={WARNING_COLORS} />;
+  }
+  if (hasToast) {
+    return null;
   }
   if (isHoleEmpty) {
     return <Banner icon="cut-outline" message={t("map.hints.exclusion")} />;

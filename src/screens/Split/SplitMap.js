@@ -10,7 +10,7 @@ import { findInteriorPoint } from "../../utils/geometry/split/cellLookup";
 import { createSelectedCellDrawing, createSplitDrawing } from "../../utils/geometry/split/splitDrawing";
 import { createScreenProjection, NO_PADDING } from "../../utils/geometry/viewport";
 
-const MIN_VISIBLE_HEIGHT = 120;
+const MIN_VISIBLE_HEIGHT = 48;
 
 // With less map than this, the plot may lie between the top bar's buttons.
 const MIN_SPACIOUS_HEIGHT = 240;

@@ -83,7 +83,12 @@ export function WalkControls({ renderIdleRow, isNarrow, isCompact, onPositionCha
         onPress={discardWalk}
       />
       {isNarrow ? (
-        <IconButton variant="square" className="w-16" {...toggleProps} />
+        <IconButton
+          variant="square"
+          className={isRecording ? "w-16" : "w-16 bg-accent"}
+          color={isRecording ? COLORS.accent : COLORS.white}
+          {...toggleProps}
+        />
       ) : (
         <Button variant={isRecording ? "secondary" : "primary"} className="shrink grow px-2" {...toggleProps} />
       )}
