@@ -93,7 +93,7 @@ export function BackupScreen() {
 
   const backUpAction = { icon: "share-outline", label: t("backup.create"), onPress: () => sharing.mutate() };
   const restoreAction = { icon: "download-outline", label: t("backup.open"), onPress: () => opening.mutate() };
-  // An empty library is most likely a new phone.
+  // An empty library is most likely a new phone. Neither action shows before the counts, so none swaps under a finger.
   const isEmpty = countsQuery.isSuccess && Object.values(countsQuery.data).every((count) => count === 0);
   const [primaryAction, secondaryAction] = isEmpty ? [restoreAction, backUpAction] : [backUpAction, restoreAction];
 
@@ -109,7 +109,7 @@ export function BackupScreen() {
           onCancel={runningTask.cancel}
         />
       ) : (
-        <Button {...primaryAction} />
+        !countsQuery.isPending && <Button {...primaryAction} />
       )}
     </>
   );
@@ -124,16 +124,18 @@ export function BackupScreen() {
           <QueryFallback query={countsQuery} />
         )}
       </Section>
-      <RowGroup>
-        <OptionRow
-          icon={secondaryAction.icon}
-          tint="green"
-          title={secondaryAction.label}
-          subtitle={!isEmpty && t("backup.openSubtitle")}
-          isDisabled={Boolean(runningTask)}
-          onPress={secondaryAction.onPress}
-        />
-      </RowGroup>
+      {!countsQuery.isPending && (
+        <RowGroup>
+          <OptionRow
+            icon={secondaryAction.icon}
+            tint="green"
+            title={secondaryAction.label}
+            subtitle={!isEmpty && t("backup.openSubtitle")}
+            isDisabled={Boolean(runningTask)}
+            onPress={secondaryAction.onPress}
+          />
+        </RowGroup>
+      )}
     </ScrollScreen>
   );
 }
