@@ -17,7 +17,7 @@ import { createWalkService } from "./walkService";
 export function createServices(platform) {
   const database = createLibraryDatabase(platform.openDatabase);
   const photos = createPhotoService({ platform, database });
-  const library = createLibraryService({ platform, database, photos });
+  const library = createLibraryService({ database, photos });
   const splits = createSplitService({ database, library });
   const tiles = createTileService({ platform, database });
   const offlineRegions = createOfflineRegionService({ platform, database, tiles });
@@ -30,13 +30,13 @@ export function createServices(platform) {
     splits,
     tiles,
     offlineRegions,
-    mapLayers: createMapLayerService({ platform, database, tiles }),
+    mapLayers: createMapLayerService({ database, tiles }),
     drafts: createDraftService({ database, library }),
     walks: createWalkService({ database }),
     location: createLocationService({ platform }),
     placeSearch: createPlaceSearchService({ platform }),
-    imports: createImportService({ platform, database, library }),
+    imports: createImportService({ platform, library }),
     exports: createExportService({ platform, database, library, photos, splits }),
-    backup: createBackupService({ platform, database, photos, tiles, offlineRegions }),
+    backup: createBackupService({ platform, database, photos }),
   };
 }

@@ -65,7 +65,7 @@ function findEditError(previousDraft, draft, ringIndex) {
 }
 
 /** Returns `draft`, unless its change to ring `ringIndex` has made a hole invalid. */
-export function validateEdit(previousDraft, draft, ringIndex) {
+function validateEdit(previousDraft, draft, ringIndex) {
   const errorCode = findEditError(previousDraft, draft, ringIndex);
   if (errorCode) {
     throw new AppError(errorCode, `the edit of ring ${ringIndex} makes a hole invalid`);

@@ -18,7 +18,7 @@ export const LANGUAGE_NAMES = {
 const LANGUAGE_ALIASES = { in: "id", tl: "fil" };
 
 /** Returns the supported language of a BCP 47 tag, or undefined. */
-export function findLanguage(languageTag) {
+function findLanguage(languageTag) {
   const [subtag] = languageTag.toLowerCase().split("-");
   const language = LANGUAGE_ALIASES[subtag] ?? subtag;
   return language in LANGUAGE_NAMES ? language : undefined;

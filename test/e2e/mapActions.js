@@ -1,7 +1,7 @@
 import { expect, navigateTo, pressByKey, translate } from "./preview";
 
 /** Resolves with the position of the crosshair, midway between the top bar and the panel. */
-export async function getMapCenter(page) {
+async function getMapCenter(page) {
   const searchBox = await page.getByRole("button", { name: await translate(page, "map.search") }).boundingBox();
   const figureBox = await page.getByTestId("main-figure").boundingBox();
   return { x: page.viewportSize().width / 2, y: (searchBox.y + searchBox.height + figureBox.y) / 2 };

@@ -1,7 +1,7 @@
 import path from "node:path";
 import { openSqliteDatabase } from "./sqliteDatabase";
 
-export const GAZETTEER_PATH = path.join(__dirname, "../../assets/gazetteer.db");
+const GAZETTEER_PATH = path.join(__dirname, "../../assets/gazetteer.db");
 
 /** Opens the real gazetteer asset. */
 export async function openTestGazetteer() {

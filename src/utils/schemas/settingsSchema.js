@@ -7,8 +7,8 @@ import { getRegionalUnitSettings } from "../units/regionalDefaults";
 export const MAP_STYLES = ["satellite", "hybrid", "standard", "highDetail"];
 export const COORDINATE_FORMATS = ["decimal", "dms", "utm"];
 export const LIBRARY_SORT_ORDERS = ["date", "name", "area"];
-export const MIN_GPS_ACCURACY_THRESHOLD_M = 2;
-export const MAX_GPS_ACCURACY_THRESHOLD_M = 50;
+const MIN_GPS_ACCURACY_THRESHOLD_M = 2;
+const MAX_GPS_ACCURACY_THRESHOLD_M = 50;
 
 const areaUnitSchema = v.picklist(AREA_UNITS.map(({ code }) => code));
 

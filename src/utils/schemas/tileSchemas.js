@@ -13,7 +13,7 @@ import { idSchema, timestampSchema } from "./librarySchemas";
 export const MAX_LAYER_NAME_LENGTH = 80;
 export const MAX_REGION_NAME_LENGTH = 80;
 export const MAX_ATTRIBUTION_LENGTH = 200;
-export const MAX_WMS_LAYER_LENGTH = 500;
+const MAX_WMS_LAYER_LENGTH = 500;
 
 const createRangeSchema = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
@@ -23,7 +23,7 @@ function createRequiredTextSchema(maxLength, requiredCode = "name_required") {
 }
 
 export const layerNameSchema = createRequiredTextSchema(MAX_LAYER_NAME_LENGTH);
-export const regionNameSchema = createRequiredTextSchema(MAX_REGION_NAME_LENGTH);
+const regionNameSchema = createRequiredTextSchema(MAX_REGION_NAME_LENGTH);
 export const wmsLayerSchema = createRequiredTextSchema(MAX_WMS_LAYER_LENGTH, "wms_layer_required");
 export const attributionSchema = v.pipe(v.string(), v.trim(), v.maxLength(MAX_ATTRIBUTION_LENGTH, "text_too_long"));
 

@@ -4,7 +4,7 @@ import { measureEdge } from "../../geometry/geodesic";
 import { countVertices } from "../../geometry/ring";
 
 // The phone's web view holds the whole report in memory, pictures included.
-export const REPORT_LIMITS = { measurementCount: 100, pointCount: 10_000, photoCount: 200 };
+const REPORT_LIMITS = { measurementCount: 100, pointCount: 10_000, photoCount: 200 };
 
 // 150 km from the origin, the DXF's projection changes lengths by 0.007%.
 const MAX_TRUE_SCALE_EXTENT_M = 300_000;
