@@ -2,14 +2,16 @@ import { clamp } from "es-toolkit";
 import * as v from "valibot";
 import { MAX_ZOOM, MIN_ZOOM } from "../utils/geometry/viewport";
 import { getRegionCamera } from "../utils/regionCameras";
+import { createRangeSchema } from "../utils/schemas/numberSchemas";
 import { createPersistedStore } from "./createPersistedStore";
-
-const createRangeSchema = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
 const mapViewSchema = v.object({
   camera: v.object({
-    center: v.object({ lat: createRangeSchema(-90, 90), lng: createRangeSchema(-180, 180) }),
-    zoom: createRangeSchema(MIN_ZOOM, MAX_ZOOM),
+    center: v.object({
+      lat: createRangeSchema({ min: -90, max: 90 }),
+      lng: createRangeSchema({ min: -180, max: 180 }),
+    }),
+    zoom: createRangeSchema({ min: MIN_ZOOM, max: MAX_ZOOM }),
   }),
   mode: v.picklist(["tap", "center", "walk"]),
   showsFirstUseHint: v.boolean(),

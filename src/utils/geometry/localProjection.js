@@ -1,10 +1,10 @@
 import { Constants } from "geographiclib-geodesic";
+import { RADIANS_PER_DEGREE } from "./angles";
 import { wrapLongitude } from "./bounds";
 
 const { a: SEMI_MAJOR_AXIS_M, f: FLATTENING } = Constants.WGS84;
 const ECCENTRICITY_SQUARED = FLATTENING * (2 - FLATTENING);
 const ECCENTRICITY = Math.sqrt(ECCENTRICITY_SQUARED);
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const CONVERGENCE_THRESHOLD = 1e-13;
 
 /** The difference between the isometric latitudes of the sphere and of the ellipsoid at the same latitude. */

@@ -1,5 +1,6 @@
+import { RADIANS_PER_DEGREE } from "./angles";
+
 const MIN_POLAR_LATITUDE = 75;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function isSamePoint(first, second) {
   return first.lat === second.lat && first.lng === second.lng;

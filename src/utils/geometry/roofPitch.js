@@ -1,6 +1,7 @@
+import { RADIANS_PER_DEGREE } from "./angles";
+
 export const MAX_ROOF_PITCH_DEG = 85;
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const RUN = 12;
 
 /** Returns the area of a plane inclined by `roofPitchDeg` whose plan area is `areaM2`. */

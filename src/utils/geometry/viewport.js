@@ -1,6 +1,7 @@
 // Web Mercator arithmetic for views that are drawn above the map. A camera is `{ center, zoom }`. A viewport is a camera
 // with the map's `width`, `height` and `padding` in points; `center` lies at the center of the padded rectangle.
 import { clamp } from "es-toolkit";
+import { RADIANS_PER_DEGREE } from "./angles";
 import { wrapLongitude } from "./bounds";
 
 export const MIN_ZOOM = 2;
@@ -11,7 +12,6 @@ const MAX_FIT_ZOOM = 20;
 const MAX_LATITUDE = 85.0511287798;
 const TILE_SIZE = 256;
 const EQUATOR_LENGTH_M = 40_075_016.686;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the Mercator y of `lat`: 0 at the world's north edge and 1 at its south edge. */
 export function projectLatitude(lat) {

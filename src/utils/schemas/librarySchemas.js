@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { MAX_ROOF_PITCH_DEG } from "../geometry/roofPitch";
 import { DEFAULT_PLOT_COLOR, PLOT_COLORS } from "../theme";
+import { magnitudeSchema } from "./numberSchemas";
 
 export const MAX_PROJECT_NAME_LENGTH = 80;
 export const MAX_FOLDER_NAME_LENGTH = 80;
@@ -32,7 +33,6 @@ const isPoint = (point) => isCoordinate(point?.lat, 90) && isCoordinate(point.ln
 // One predicate for the whole array: an object schema for each of 200,000 points is too slow without a JIT.
 export const pointsSchema = v.custom((points) => Array.isArray(points) && points.every(isPoint), "invalid_shape");
 
-const magnitudeSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 const colorSchema = v.picklist(Object.keys(PLOT_COLORS));
 const roofPitchSchema = v.nullable(v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_ROOF_PITCH_DEG)));
 

@@ -7,15 +7,11 @@ import {
   SHARE_COUNT_RANGE,
 } from "../geometry/split/splitLimits";
 import { idSchema, pointsSchema, timestampSchema } from "./librarySchemas";
-
-function createRangeSchema({ min, max }) {
-  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
-}
+import { createRangeSchema, magnitudeSchema } from "./numberSchemas";
 
 const pointSchema = v.custom((point) => v.is(pointsSchema, [point]));
 const ringSchema = v.pipe(pointsSchema, v.minLength(3));
 const indexSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
-const magnitudeSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 
 const cellSchema = v.object({
   index: indexSchema,

@@ -9,13 +9,12 @@ import {
   MIN_REGION_ZOOM,
 } from "../tiles/regionTiles";
 import { idSchema, timestampSchema } from "./librarySchemas";
+import { createRangeSchema } from "./numberSchemas";
 
 export const MAX_LAYER_NAME_LENGTH = 80;
 export const MAX_REGION_NAME_LENGTH = 80;
 export const MAX_ATTRIBUTION_LENGTH = 200;
 const MAX_WMS_LAYER_LENGTH = 500;
-
-const createRangeSchema = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
 /** The message of a failed text rule is an error code. */
 function createRequiredTextSchema(maxLength, requiredCode = "name_required") {
@@ -27,7 +26,7 @@ const regionNameSchema = createRequiredTextSchema(MAX_REGION_NAME_LENGTH);
 export const wmsLayerSchema = createRequiredTextSchema(MAX_WMS_LAYER_LENGTH, "wms_layer_required");
 export const attributionSchema = v.pipe(v.string(), v.trim(), v.maxLength(MAX_ATTRIBUTION_LENGTH, "text_too_long"));
 
-const regionZoomSchema = v.pipe(createRangeSchema(MIN_REGION_ZOOM, MAX_REGION_ZOOM), v.integer());
+const regionZoomSchema = v.pipe(createRangeSchema({ min: MIN_REGION_ZOOM, max: MAX_REGION_ZOOM }), v.integer());
 
 function createAddressedSchema(entries) {
   return v.pipe(
@@ -41,7 +40,7 @@ export const mapLayerSchema = createAddressedSchema({
   id: idSchema,
   name: layerNameSchema,
   attribution: attributionSchema,
-  opacity: createRangeSchema(0, 1),
+  opacity: createRangeSchema({ min: 0, max: 1 }),
   order: v.pipe(v.number(), v.safeInteger()),
   enabled: v.boolean(),
   updatedAt: timestampSchema,
@@ -55,11 +54,11 @@ export const offlineRegionSchema = v.pipe(
     source: createAddressedSchema({
       name: v.nullable(layerNameSchema),
       attribution: v.string(),
-      maxZoom: v.pipe(createRangeSchema(0, 30), v.integer()),
+      maxZoom: v.pipe(createRangeSchema({ min: 0, max: 30 }), v.integer()),
     }),
-    centerLat: createRangeSchema(-90, 90),
-    centerLng: createRangeSchema(-180, 180),
-    radiusKm: createRangeSchema(MIN_REGION_RADIUS_KM, MAX_REGION_RADIUS_KM),
+    centerLat: createRangeSchema({ min: -90, max: 90 }),
+    centerLng: createRangeSchema({ min: -180, max: 180 }),
+    radiusKm: createRangeSchema({ min: MIN_REGION_RADIUS_KM, max: MAX_REGION_RADIUS_KM }),
     minZoom: regionZoomSchema,
     maxZoom: regionZoomSchema,
     createdAt: timestampSchema,

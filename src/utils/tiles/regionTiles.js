@@ -1,5 +1,6 @@
 import { clamp, range, sumBy } from "es-toolkit";
 import { Constants } from "geographiclib-geodesic";
+import { RADIANS_PER_DEGREE } from "../geometry/angles";
 import { wrapLongitude } from "../geometry/bounds";
 import { computeDestination } from "../geometry/geodesic";
 import { unprojectLatitude } from "../geometry/viewport";
@@ -13,7 +14,6 @@ export const MAX_REGION_TILE_COUNT = 20_000;
 
 const { a: EQUATORIAL_RADIUS_M, f: FLATTENING } = Constants.WGS84;
 const ECCENTRICITY_SQUARED = FLATTENING * (2 - FLATTENING);
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the radius of the WGS84 parallel at `lat` and its height above the equatorial plane. */
 function measureParallel(lat) {
