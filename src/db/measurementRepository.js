@@ -1,9 +1,10 @@
 import { computeBounds } from "../utils/geometry/bounds";
 import { createThumbnailPath } from "../utils/geometry/thumbnailPath";
+import { mapInSeries } from "../utils/mapInSeries";
 import { createCheckpoint } from "../utils/scheduling";
 import { createSortKey, normalizeSearchText } from "../utils/textKeys";
 import { buildScopeCondition } from "./scopeCondition";
-import { flattenShape, hashFlatShape, unflattenShape } from "./shapeEncoding";
+import { decodeShape, encodeShape } from "./shapeEncoding";
 import { upsertRows } from "./upsertRows";
 
 const SELECT_RECORDS = `
@@ -11,13 +12,13 @@ const SELECT_RECORDS = `
     roof_pitch_deg AS roofPitchDeg, accuracy_m AS accuracyM, source, created_at AS createdAt, updated_at AS updatedAt, rings
   FROM measurements JOIN measurement_shapes ON measurement_id = id`;
 
-function convertRowToRecord({ rings, ...fields }) {
-  return { ...fields, ...unflattenShape(JSON.parse(rings)) };
-}
-
-async function selectRecords(database, clauses, parameters) {
+async function selectRecords(database, clauses, parameters, passCheckpoint = createCheckpoint()) {
   const rows = await database.getAllAsync(`${SELECT_RECORDS} ${clauses}`, parameters);
-  return rows.map(convertRowToRecord);
+  await passCheckpoint();
+  return mapInSeries(rows, async ({ rings, ...fields }) => ({
+    ...fields,
+    ...(await decodeShape(rings, passCheckpoint)),
+  }));
 }
 
 function createAttributeColumns({ name, note, color, roofPitchDeg, updatedAt }) {
@@ -45,14 +46,14 @@ export function getMeasurementAttributes(database, id) {
   );
 }
 
-export function listMeasurementsInScope(database, scope) {
+export function listMeasurementsInScope(database, scope, passCheckpoint) {
   const { sql, parameters } = buildScopeCondition(scope);
-  return selectRecords(database, `WHERE ${sql} ORDER BY sort_key, created_at, id`, parameters);
+  return selectRecords(database, `WHERE ${sql} ORDER BY sort_key, created_at, id`, parameters, passCheckpoint);
 }
 
 /** Returns a page of whole records in the order of their IDs. */
-export function listMeasurementRecords(database, { afterId = "", limit }) {
-  return selectRecords(database, "WHERE id > ? ORDER BY id LIMIT ?", [afterId, limit]);
+export function listMeasurementRecords(database, { afterId = "", limit }, passCheckpoint) {
+  return selectRecords(database, "WHERE id > ? ORDER BY id LIMIT ?", [afterId, limit], passCheckpoint);
 }
 
 /** Returns `{ id, updatedAt, shapeHash }` of every measurement. */
@@ -61,12 +62,7 @@ export function listMeasurementVersions(database) {
 }
 
 async function convertRecordToRows(measurement, passCheckpoint) {
-  const flatShape = flattenShape(measurement);
-  await passCheckpoint();
-  const shapeRow = { measurement_id: measurement.id, rings: JSON.stringify(flatShape) };
-  await passCheckpoint();
-  const shapeHash = hashFlatShape(flatShape);
-  await passCheckpoint();
+  const { text, hash } = await encodeShape(measurement, passCheckpoint);
   const bounds = computeBounds(measurement.points);
   const measurementRow = {
     id: measurement.id,
@@ -77,16 +73,16 @@ async function convertRecordToRows(measurement, passCheckpoint) {
     accuracy_m: measurement.accuracyM,
     source: measurement.source,
     created_at: measurement.createdAt,
-    shape_hash: shapeHash,
+    shape_hash: hash,
     thumbnail_path: createThumbnailPath(measurement, bounds),
     ...bounds,
     ...createAttributeColumns(measurement),
   };
   await passCheckpoint();
-  return { measurementRow, shapeRow };
+  return { measurementRow, shapeRow: { measurement_id: measurement.id, rings: text } };
 }
 
-/** Inserts or overwrites whole records, and derives the columns that lists need. It yields between passes over a shape. */
+/** Inserts or overwrites whole records, and derives the columns that lists need. */
 export async function upsertMeasurements(transaction, measurements, passCheckpoint = createCheckpoint()) {
   const measurementRows = [];
   const shapeRows = [];

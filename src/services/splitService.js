@@ -1,6 +1,7 @@
 import { v4 as createUuid } from "uuid";
-import { computeShapeHash } from "../db/shapeEncoding";
+import { encodeShape } from "../db/shapeEncoding";
 import { deleteSplit, findCurrentSplit, findSplit, upsertSplit } from "../db/splitRepository";
+import { createCheckpoint } from "../utils/scheduling";
 
 export function createSplitService({ database, library }) {
   /** Resolves with the split of the measurement's current shape, or with null. */
@@ -20,11 +21,12 @@ export function createSplitService({ database, library }) {
     },
 
     /** Stores the result of `computeSplit(measurement, …)` in place of the measurement's previous split. */
-    saveSplit(measurement, { kind, parameters, cells, cuts }) {
+    async saveSplit(measurement, { kind, parameters, cells, cuts }) {
+      const { hash } = await encodeShape(measurement, createCheckpoint());
       const record = {
         id: createUuid(),
         measurementId: measurement.id,
-        shapeHash: computeShapeHash(measurement),
+        shapeHash: hash,
         updatedAt: new Date().toISOString(),
         kind,
         parameters,

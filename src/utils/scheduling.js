@@ -1,6 +1,7 @@
 import { AppError } from "./AppError";
 
-const YIELD_INTERVAL_MS = 40;
+// Two frames. The rest of the 100 ms for which the UI may wait is for the step in progress and for garbage collection.
+const YIELD_INTERVAL_MS = 32;
 
 /** React Native's AbortSignal has no throwIfAborted. */
 export function throwIfCancelled(signal) {
@@ -23,4 +24,23 @@ export function createCheckpoint(signal) {
     }
     throwIfCancelled(signal);
   };
+}
+
+/** Runs a generator to its end and returns its result. Work that also runs in steps is written once, as a generator. */
+export function runSteps(steps) {
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}
+
+/** Like `runSteps`, and awaits `passCheckpoint` wherever the generator yields. */
+export async function runStepsWithCheckpoints(steps, passCheckpoint) {
+  let step = steps.next();
+  while (!step.done) {
+    await passCheckpoint();
+    step = steps.next();
+  }
+  return step.value;
 }

@@ -55,7 +55,11 @@ export async function serializeLibrary(transaction, header, { signal, onProgress
   await appendRecords("folders", await listFolderRecords(transaction));
   await appendList("measurements", (lastRecord, recordCount = 0) => {
     onProgress(recordCount / Math.max(1, measurementCount));
-    return listMeasurementRecords(transaction, { afterId: lastRecord?.id, limit: MEASUREMENT_PAGE_SIZE });
+    return listMeasurementRecords(
+      transaction,
+      { afterId: lastRecord?.id, limit: MEASUREMENT_PAGE_SIZE },
+      passCheckpoint,
+    );
   });
   await appendRecords("photos", photos);
   await appendList("splits", (lastRecord) =>

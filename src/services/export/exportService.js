@@ -15,7 +15,8 @@ export function createExportService({ platform, database, library, photos, split
     const measurements = [];
     for (const entries of chunk(await listExportEntries(database, scope), MEASUREMENTS_PER_QUERY)) {
       const entriesById = keyBy(entries, ({ id }) => id);
-      for (const measurement of await library.listMeasurements({ measurementIds: Object.keys(entriesById) })) {
+      const measurementIds = Object.keys(entriesById);
+      for (const measurement of await library.listMeasurements({ measurementIds }, passCheckpoint)) {
         const split = entriesById[measurement.id].hasSplit ? await splits.getSplit(measurement.id) : null;
         measurements.push({ ...measurement, split });
         await passCheckpoint();

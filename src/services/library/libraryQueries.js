@@ -38,7 +38,8 @@ export function createLibraryQueries(database) {
     listMeasurementIds: (filter) => measurementQueries.listMeasurementIds(database, filter),
 
     /** Returns whole records, by name. */
-    listMeasurements: (scope) => measurementRepository.listMeasurementsInScope(database, scope),
+    listMeasurements: (scope, passCheckpoint) =>
+      measurementRepository.listMeasurementsInScope(database, scope, passCheckpoint),
 
     /** Returns at most `limit` whole records whose bounding box overlaps `bounds`, nearest to its center first. */
     async listMeasurementsInBounds(bounds, limit, scope = {}) {

@@ -13,8 +13,9 @@ export function computeBounds(points) {
   let west = Infinity;
   let east = -Infinity;
   let unwrappedLng = points[0].lng;
-  // Without a JIT, a call to Math costs several comparisons.
-  for (const { lat, lng } of points) {
+  // Without a JIT, a call to Math or to an iterator costs several comparisons.
+  for (let index = 0; index < points.length; index += 1) {
+    const { lat, lng } = points[index];
     const stepDeg = unwrappedLng - lng;
     unwrappedLng = stepDeg > -180 && stepDeg < 180 ? lng : lng + 360 * Math.round(stepDeg / 360);
     south = lat < south ? lat : south;

@@ -1,4 +1,5 @@
 import { Geodesic } from "geographiclib-geodesic";
+import { mapSlices } from "../mapSlices";
 
 const { WGS84 } = Geodesic;
 const POINTS_PER_STEP = 250;
@@ -57,13 +58,13 @@ export async function measurePolygonInSteps({ points, holes = [] }, passCheckpoi
   const ringFigures = [];
   for (const ring of [points, ...holes]) {
     const accumulator = WGS84.Polygon(false);
-    for (let index = 0; index < ring.length; index += POINTS_PER_STEP) {
-      addPoints(accumulator, ring.slice(index, index + POINTS_PER_STEP));
+    const addSlice = (slice, startIndex) => {
+      addPoints(accumulator, slice);
       if (ring === points) {
-        onProgress?.(index / ring.length);
+        onProgress?.(startIndex / ring.length);
       }
-      await passCheckpoint();
-    }
+    };
+    await mapSlices(ring, passCheckpoint, addSlice, POINTS_PER_STEP);
     ringFigures.push(computeSignedFigures(accumulator));
   }
   return subtractHoles(ringFigures);

@@ -1,5 +1,6 @@
 // Edges are straight lines in the longitude-latitude plane, or in a polar plane near a pole.
 import { orient2d } from "robust-predicates";
+import { runSteps, runStepsWithCheckpoints } from "../scheduling";
 import { createEdgeTree, findEdgePair, findPairBetween, listOverlappingPairs } from "./edgeTree";
 import { createPlaneProjection, isPolar, isSamePoint } from "./ring";
 
@@ -142,23 +143,12 @@ function* searchCrossing(rings, { latitudeRange = ALL_LATITUDES, ignoresOwnEdges
  * `options.latitudeRange`, a crossing outside it may be missed. `options.ignoresOwnEdges` compares only different rings.
  */
 export function findCrossing(rings, options) {
-  const search = searchCrossing(rings, options);
-  let step = search.next();
-  while (!step.done) {
-    step = search.next();
-  }
-  return step.value;
+  return runSteps(searchCrossing(rings, options));
 }
 
 /** `findCrossing` for a shape of any size. `passCheckpoint` comes from `createCheckpoint`. */
-export async function findCrossingInSteps(rings, passCheckpoint) {
-  const search = searchCrossing(rings);
-  let step = search.next();
-  while (!step.done) {
-    await passCheckpoint();
-    step = search.next();
-  }
-  return step.value;
+export function findCrossingInSteps(rings, passCheckpoint) {
+  return runStepsWithCheckpoints(searchCrossing(rings), passCheckpoint);
 }
 
 /**

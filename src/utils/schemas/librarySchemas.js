@@ -27,8 +27,10 @@ export const noteSchema = v.pipe(v.string(), v.trim(), v.maxLength(MAX_NOTE_LENG
 export const idSchema = v.pipe(v.string(), v.uuid());
 export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 
-const isCoordinate = (degrees, limitDeg) => typeof degrees === "number" && Math.abs(degrees) <= limitDeg;
-const isPoint = (point) => isCoordinate(point?.lat, 90) && isCoordinate(point.lng, 180);
+function isPoint(point) {
+  const { lat, lng } = point ?? {};
+  return typeof lat === "number" && lat >= -90 && lat <= 90 && typeof lng === "number" && lng >= -180 && lng <= 180;
+}
 
 // One predicate for the whole array: an object schema for each of 200,000 points is too slow without a JIT.
 export const pointsSchema = v.custom((points) => Array.isArray(points) && points.every(isPoint), "invalid_shape");

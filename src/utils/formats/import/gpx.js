@@ -1,4 +1,6 @@
 import { noop } from "es-toolkit";
+import { mapInSeries } from "../../mapInSeries";
+import { mapSlices } from "../../mapSlices";
 import { createLine, createPolygon, createSkippedFeature, parseDegrees } from "./features";
 import { findValue } from "./readXmlTree";
 import { createAttributeRule, GROUP, TEXT, WRAPPER } from "./splitXml";
@@ -27,16 +29,18 @@ function readDegrees(element, attributeName) {
   return parseDegrees(element.getAttribute(attributeName)?.replace(",", "."));
 }
 
-function readPath({ children }) {
+async function readPath({ children }, passCheckpoint) {
   const points = [];
   const header = { children: [] };
-  for (const node of children) {
-    if (GPX_RULES[node.name] === POINT) {
-      points.push(node.value);
-    } else {
-      header.children.push(node);
+  await mapSlices(children, passCheckpoint, (nodes) => {
+    for (const node of nodes) {
+      if (GPX_RULES[node.name] === POINT) {
+        points.push(node.value);
+      } else {
+        header.children.push(node);
+      }
     }
-  }
+  });
   return {
     name: findValue(header, "name"),
     description: findValue(header, "desc") || findValue(header, "cmt"),
@@ -45,9 +49,10 @@ function readPath({ children }) {
   };
 }
 
-/** Returns a feature for each waypoint, route and track. The segments of a track form one ring. */
-export function readGpxFeatures(root) {
-  return root.children
-    .filter(({ name }) => ["wpt", "rte", "trk"].includes(name))
-    .map((node) => (node.name === "wpt" ? createSkippedFeature("", "point") : readPath(node)));
+/** Resolves with a feature for each waypoint, route and track. The segments of a track form one ring. */
+export function readGpxFeatures(nodes, passCheckpoint) {
+  return mapInSeries(
+    nodes.filter(({ name }) => ["wpt", "rte", "trk"].includes(name)),
+    (node) => (node.name === "wpt" ? createSkippedFeature("", "point") : readPath(node, passCheckpoint)),
+  );
 }

@@ -28,7 +28,10 @@ async function readXmlFeatures(text, task) {
   });
   const gpxRoots = listNodes(document, "gpx");
   if (gpxRoots.length > 0) {
-    return gpxRoots.flatMap(readGpxFeatures);
+    return readGpxFeatures(
+      gpxRoots.flatMap(({ children }) => children),
+      passCheckpoint,
+    );
   }
   // Google Earth also opens a Document, Folder or Placemark that has no kml element around it.
   const kmlRoots = listNodes(document, "kml");
