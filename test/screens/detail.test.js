@@ -1,14 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { range } from "es-toolkit";
 import { answerDialog, renderDetail, typeText } from "../support/library";
 import { findMap, pressControl } from "../support/renderApp";
-import { createRing, createSquare, offsetPoint, SQUARE_100_M } from "../support/shapes";
-
-const createCircle = (vertexCount) =>
-  range(vertexCount).map((index) => {
-    const angleRad = (2 * Math.PI * index) / vertexCount;
-    return offsetPoint(500 * Math.cos(angleRad), 500 * Math.sin(angleRad));
-  });
+import { createCircle, createRing, createSquare, SQUARE_100_M } from "../support/shapes";
 
 function expectFigure(label, text) {
   const figure = screen.UNSAFE_root.findAll(({ type, props }) => type === "View" && props.accessible && !props.role);
@@ -88,7 +81,7 @@ test("a pitch of 90° is refused with the range", async () => {
 });
 
 test("10,000 vertices render a screenful of rows, and Copy all gives one point a line", async () => {
-  const app = await renderDetail({ points: createCircle(10_000) });
+  const app = await renderDetail({ points: createCircle(500, 10_000) });
   const map = await findMap();
   await waitFor(() => expect(map.props.drawing.polygons).not.toEqual([]));
 

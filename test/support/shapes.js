@@ -27,3 +27,10 @@ export function createSquare(sideM, center = DEFAULT_ORIGIN) {
 }
 
 export const SQUARE_100_M = createSquare(100);
+
+/** Returns a counter-clockwise regular polygon that starts due east of `center`. */
+export function createCircle(radiusM, vertexCount, center = DEFAULT_ORIGIN) {
+  return Array.from({ length: vertexCount }, (_, index) =>
+    computeDestination(center, 90 - (360 * index) / vertexCount, radiusM),
+  );
+}

@@ -17,6 +17,23 @@ function createScale(viewport) {
   return { center, pointsPerLng, pointsPerLat, viewRadius: Math.max(width, height) };
 }
 
+/**
+ * Returns the first position from `startPosition` on whose vertex is not within the ranges of `point`, or else the last
+ * position. Most vertices of a dense ring end here, at a third of the cost of measuring their distance.
+ */
+function skipNearVertices(ring, indexes, startPosition, point, latRangeDeg, lngRangeDeg) {
+  const [south, north] = [point.lat - latRangeDeg, point.lat + latRangeDeg];
+  const [west, east] = [point.lng - lngRangeDeg, point.lng + lngRangeDeg];
+  const lastPosition = indexes.length - 1;
+  for (let position = startPosition; position < lastPosition; position += 1) {
+    const { lat, lng } = ring[indexes[position]];
+    if (lat <= south || lat >= north || lng <= west || lng >= east) {
+      return position;
+    }
+  }
+  return lastPosition;
+}
+
 /** Keeps the ends, and each vertex that is at least `tolerance` screen points from the last one kept. */
 function thinIndexes(ring, indexes, { center, pointsPerLng, pointsPerLat, viewRadius }, tolerance) {
   const unwrapPoint = createPlaneProjection({ lat: 0, lng: center.lng });
@@ -26,6 +43,16 @@ function thinIndexes(ring, indexes, { center, pointsPerLng, pointsPerLat, viewRa
   let keptPoint = null;
   let localTolerance = tolerance;
   for (let position = 0; position < indexes.length; position += 1) {
+    if (keptPoint) {
+      position = skipNearVertices(
+        ring,
+        indexes,
+        position,
+        keptPoint,
+        localTolerance / pointsPerLat,
+        localTolerance / pointsPerLng,
+      );
+    }
     const point = unwrapPoint(ring[indexes[position]]);
     const distance = keptPoint && position < indexes.length - 1 ? measureDistance(point, keptPoint) : Infinity;
     if (distance >= localTolerance) {

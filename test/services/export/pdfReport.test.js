@@ -1,10 +1,9 @@
 import { DOMParser } from "@xmldom/xmldom";
 import { delay } from "es-toolkit";
-import { computeDestination } from "../../../src/utils/geometry/geodesic";
 import { computeSplit } from "../../../src/utils/geometry/split/computeSplit";
 import { createExportedMeasurement, exportScope } from "../../support/exportScenario";
 import { addTestPhoto } from "../../support/photos";
-import { createSquare, DEFAULT_ORIGIN, SQUARE_100_M } from "../../support/shapes";
+import { createCircle, createSquare, SQUARE_100_M } from "../../support/shapes";
 import { startTestApp } from "../../support/startTestApp";
 
 let app;
@@ -13,12 +12,6 @@ beforeEach(async () => {
   app = await startTestApp();
   app.stores.settings.getState().updateSettings({ areaUnit: "hectare", lengthUnit: "m" });
 });
-
-function createCircle(pointCount) {
-  return Array.from({ length: pointCount }, (_, index) =>
-    computeDestination(DEFAULT_ORIGIN, (360 * index) / pointCount, 900),
-  );
-}
 
 async function readReport({ folderId }, request) {
   await exportScope(app, { folderId }, { format: "pdf", ...request });
@@ -99,7 +92,7 @@ test("adds a UTM column when UTM is the coordinate format", async () => {
 });
 
 test("writes 300 points as page-sized tables that each have the header", async () => {
-  const { tables } = await readReport(await createExportedMeasurement(app, { points: createCircle(300) }));
+  const { tables } = await readReport(await createExportedMeasurement(app, { points: createCircle(900, 300) }));
 
   expect(tables.map(({ rows }) => rows.length)).toEqual([...Array(7).fill(40), 20]);
   expect(tables.map(({ header }) => header[0])).toEqual(Array(8).fill("Point"));
@@ -185,7 +178,7 @@ test("inlines photos, reports one whose file is missing, and deletes the reduced
 });
 
 test("refuses more than 10,000 points before it captures a map", async () => {
-  const measurement = await createExportedMeasurement(app, { points: createCircle(10_001) });
+  const measurement = await createExportedMeasurement(app, { points: createCircle(900, 10_001) });
   const stage = { captureMap: jest.fn() };
 
   await expect(readReport(measurement, { stage })).rejects.toMatchObject({ code: "report_too_many_points" });

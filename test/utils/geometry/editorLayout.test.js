@@ -11,20 +11,10 @@ import {
   MAX_VERTEX_HANDLE_COUNT,
 } from "../../../src/utils/geometry/handleLayout";
 import { NO_PADDING } from "../../../src/utils/geometry/viewport";
-import { createRing, createSquare, DEFAULT_ORIGIN, SQUARE_100_M } from "../../support/shapes";
+import { createCircle, createRing, createSquare, DEFAULT_ORIGIN, SQUARE_100_M } from "../../support/shapes";
 
 // A screen point is 0.56 m.
 const VIEWPORT = { center: DEFAULT_ORIGIN, zoom: 18, width: 390, height: 844, padding: NO_PADDING };
-
-function createCircle(radiusM, vertexCount) {
-  const stepRad = (2 * Math.PI) / vertexCount;
-  return createRing(
-    Array.from({ length: vertexCount }, (_, index) => [
-      radiusM * Math.cos(index * stepRad),
-      radiusM * Math.sin(index * stepRad),
-    ]),
-  );
-}
 
 function layOutRing(ring, options) {
   const layout = layOutHandles(createDisplayRings([ring], VIEWPORT, 1500), VIEWPORT, { isClosed: true, ...options });
@@ -44,6 +34,15 @@ describe("createDisplayRings", () => {
 
     expect(indexes.length).toBeLessThanOrEqual(1500);
     expect(indexes).toEqual(expect.arrayContaining(Array.from({ length: 200 }, (_, offset) => 6900 + offset)));
+  });
+
+  test("thins a ring on the antimeridian like the same ring elsewhere", () => {
+    const [elsewhere, onAntimeridian] = [10, 180].map((lng) => {
+      const center = { lat: 21, lng };
+      return createDisplayRings([createCircle(5000, 20_000, center)], { ...VIEWPORT, center, zoom: 12 }, 1500)[0];
+    });
+
+    expect(onAntimeridian.indexes).toEqual(elsewhere.indexes);
   });
 
   test("keeps both ends of a long edge", () => {
