@@ -5,7 +5,7 @@ import { createCheckpoint } from "../../utils/scheduling";
 import { createPlaceholderTileBytes } from "../../utils/tiles/placeholderTile";
 
 const DELETION_BATCH_SIZE = 100;
-const DOWNLOAD_BATCH_MS = 50;
+const DOWNLOAD_BATCH_MS = 100;
 const PLACEHOLDER_FILE_NAME = "placeholder.png";
 const STAGING_DIRECTORY_NAME = "staging";
 
