@@ -5,7 +5,7 @@ import { createCheckpoint, throwIfCancelled } from "../../utils/scheduling";
 import { convertStorageError } from "../../utils/storageErrors";
 import { createTemporaryFileUri, deleteTemporaryFile, shareTemporaryFile } from "../temporaryFiles";
 
-const CHARACTERS_PER_WRITE = 1 << 20;
+const CHARACTERS_PER_WRITE = 1 << 18;
 const HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]/;
 
 // Each export loads only its own serializer and that one's libraries.
@@ -19,17 +19,16 @@ const SERIALIZER_LOADERS = {
 };
 
 /** Encodes in slices, so that a large file neither blocks the UI nor is held in memory twice. */
-async function writeText(fileSystem, uri, text, signal) {
-  const passCheckpoint = createCheckpoint(signal);
+async function writeText(fileSystem, uri, text, passCheckpoint) {
   const encoder = new TextEncoder();
   const writer = await fileSystem.openWriter(uri);
   try {
     let startIndex = 0;
     while (startIndex < text.length) {
+      await passCheckpoint();
       let endIndex = startIndex + CHARACTERS_PER_WRITE;
       endIndex += HIGH_SURROGATE_PATTERN.test(text.charAt(endIndex - 1)) ? 1 : 0;
       await writer.writeBytes(encoder.encode(text.slice(startIndex, endIndex)));
-      await passCheckpoint();
       startIndex = endIndex;
     }
   } finally {
@@ -49,6 +48,8 @@ async function writeExportFile(dependencies, request, uri, { signal, onProgress 
   if (format === "png") {
     return fileSystem.writeBytes(uri, await require("./pngPicture").createPngBytes(measurements, request, signal));
   }
+  // Created first, so that the last steps of the serializer count towards the first yield of the write.
+  const passCheckpoint = createCheckpoint(signal);
   const serialize = SERIALIZER_LOADERS[format]();
   const output = await serialize(measurements, {
     title,
@@ -57,7 +58,9 @@ async function writeExportFile(dependencies, request, uri, { signal, onProgress 
     signal,
     onProgress,
   });
-  return typeof output === "string" ? writeText(fileSystem, uri, output, signal) : fileSystem.writeBytes(uri, output);
+  return typeof output === "string"
+    ? writeText(fileSystem, uri, output, passCheckpoint)
+    : fileSystem.writeBytes(uri, output);
 }
 
 export async function writeAndShareFile(dependencies, request, { signal, onProgress = noop }) {

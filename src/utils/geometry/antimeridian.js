@@ -20,7 +20,12 @@ const isOnAntimeridian = ({ lng }) => Math.abs(lng) === 180;
 const shiftPath = (points, offsetDeg) => points.map(({ lat, lng }) => ({ lat, lng: lng + offsetDeg }));
 
 function hasCrossingEdge(ring) {
-  return ring.some((point, index) => isCrossingEdge(point, ring[(index + 1) % ring.length]));
+  for (let index = 1; index < ring.length; index++) {
+    if (isCrossingEdge(ring[index - 1], ring[index])) {
+      return true;
+    }
+  }
+  return isCrossingEdge(ring.at(-1), ring[0]);
 }
 
 /** Returns the latitude at which the geodesic of a crossing edge meets the antimeridian. */

@@ -1,3 +1,4 @@
+import { mapSlices } from "../mapSlices";
 import { RADIANS_PER_DEGREE } from "./angles";
 
 const MIN_POLAR_LATITUDE = 75;
@@ -70,6 +71,11 @@ export function diffRings(previousRing, ring) {
 
 export function spliceRing(ring, { index, deleteCount = 0, points = [] }) {
   return ring.slice(0, index).concat(points, ring.slice(index + deleteCount));
+}
+
+/** Resolves with `mapPath(path)` for consecutive open paths that together hold each edge of the closed `ring` once. */
+export function mapRingPaths(ring, passCheckpoint, mapPath) {
+  return mapSlices(ring, passCheckpoint, (slice, startIndex) => mapPath([ring.at(startIndex - 1), ...slice]));
 }
 
 /** Ring 0 is the outline, or the path of a line, and ring N is hole N - 1. */

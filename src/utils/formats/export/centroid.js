@@ -1,15 +1,16 @@
-import { maxBy, meanBy } from "es-toolkit";
+import { maxBy, meanBy, sumBy } from "es-toolkit";
 import { computeBounds, computeBoundsCenter, wrapLongitude } from "../../geometry/bounds";
-import { findInteriorPoint } from "../../geometry/split/cellLookup";
+import { listRings, mapRingPaths } from "../../geometry/ring";
+import { findInteriorPointInSteps } from "../../geometry/split/cellLookup";
 
-/** Returns a ring's area and first moments in the plane of degrees from `origin`, all positive for either winding. */
-function computeRingMoments(ring, origin) {
+/** Returns the signed area and first moments of the triangles between `origin` and the edges of `path`, in degrees. */
+function computePathMoments(path, origin) {
   let area = 0;
   let momentX = 0;
   let momentY = 0;
-  let previousX = wrapLongitude(ring.at(-1).lng - origin.lng);
-  let previousY = ring.at(-1).lat - origin.lat;
-  for (const { lat, lng } of ring) {
+  let previousX = wrapLongitude(path[0].lng - origin.lng);
+  let previousY = path[0].lat - origin.lat;
+  for (const { lat, lng } of path.slice(1)) {
     const x = wrapLongitude(lng - origin.lng);
     const y = lat - origin.lat;
     const triangleArea = (previousX * y - x * previousY) / 2;
@@ -19,22 +20,24 @@ function computeRingMoments(ring, origin) {
     previousX = x;
     previousY = y;
   }
-  const sign = Math.sign(area);
-  return { area: sign * area, momentX: sign * momentX, momentY: sign * momentY };
+  return { area, momentX, momentY };
 }
 
-/** Returns the centroid of the area that `features` enclose, or the mean of their vertices when they enclose none. */
-export function computeCentroid(features) {
+/** Resolves with the centroid of the area that `features` enclose, or the mean of their vertices when they enclose none. */
+export async function computeCentroid(features, passCheckpoint) {
   const [origin] = features[0].shapes[0].points;
   const total = { area: 0, momentX: 0, momentY: 0 };
-  for (const { points, holes } of features.flatMap(({ kind, shapes }) => (kind === "line" ? [] : shapes))) {
-    [points, ...holes].forEach((ring, ringIndex) => {
-      const sign = ringIndex === 0 ? 1 : -1;
-      const { area, momentX, momentY } = computeRingMoments(ring, origin);
-      total.area += sign * area;
-      total.momentX += sign * momentX;
-      total.momentY += sign * momentY;
-    });
+  for (const shape of features.flatMap(({ kind, shapes }) => (kind === "line" ? [] : shapes))) {
+    for (const [ringIndex, ring] of listRings(shape).entries()) {
+      const pathMoments = await mapRingPaths(ring, passCheckpoint, (path) => computePathMoments(path, origin));
+      // An outline adds and a hole subtracts, whatever its winding.
+      const sign = (ringIndex === 0 ? 1 : -1) * Math.sign(sumBy(pathMoments, ({ area }) => area));
+      for (const { area, momentX, momentY } of pathMoments) {
+        total.area += sign * area;
+        total.momentX += sign * momentX;
+        total.momentY += sign * momentY;
+      }
+    }
   }
   if (total.area > 0) {
     const lng = wrapLongitude(origin.lng + total.momentX / total.area);
@@ -50,11 +53,12 @@ function computeBoundsSize({ points }) {
   return (north - south) * (east - west);
 }
 
-/** Returns the middle of a line's middle edge, or a point inside an area's largest polygon. */
-export function findLabelPoint({ kind, shapes }) {
+/** Resolves with the middle of a line's middle edge, or a point inside an area's largest polygon. */
+export async function findLabelPoint({ kind, shapes }, passCheckpoint) {
   if (kind === "line") {
     const middleIndex = Math.floor(shapes[0].points.length / 2);
     return computeBoundsCenter(computeBounds(shapes[0].points.slice(middleIndex - 1, middleIndex + 1)));
   }
-  return findInteriorPoint(maxBy(shapes, computeBoundsSize));
+  const largestShape = shapes.length === 1 ? shapes[0] : maxBy(shapes, computeBoundsSize);
+  return findInteriorPointInSteps(largestShape, passCheckpoint);
 }

@@ -53,7 +53,7 @@ const formatCells = (values) => Papa.unparse([values], UNPARSE_OPTIONS);
  * sum is the total. `options` is `{ coordFormat, localizer, signal, onProgress }`.
  */
 export async function serializeCsv(measurements, options = {}) {
-  const { features, mapPoints, passCheckpoint } = await startExportTask(measurements, options);
+  const { features, joinPoints, passCheckpoint } = await startExportTask(measurements, options);
   const coordinateColumns = COORDINATE_COLUMNS[options.coordFormat ?? "decimal"];
 
   // Only the cells that can hold text go through the CSV library, once for each feature.
@@ -81,16 +81,13 @@ export async function serializeCsv(measurements, options = {}) {
     }
 
     return mapInSeries(feature.shapes, (shape, polygonIndex) =>
-      mapInSeries(listRings(shape), async (ring, ringIndex) => {
-        const rows = await mapPoints(ring, (_point, pointIndex) =>
-          formatRow(ring, polygonIndex, ringIndex, pointIndex),
-        );
-        return rows.join(LINE_BREAK);
-      }),
+      mapInSeries(listRings(shape), (ring, ringIndex) =>
+        joinPoints(ring, (_point, pointIndex) => formatRow(ring, polygonIndex, ringIndex, pointIndex), LINE_BREAK),
+      ),
     );
   }
 
   const ringTexts = (await mapInSeries(features, serializeFeature)).flat(2);
   const header = [...VERTEX_COLUMNS, ...coordinateColumns.names, ...EDGE_COLUMNS, ...ATTRIBUTE_COLUMNS].join(",");
-  return BYTE_ORDER_MARK + [header, ...ringTexts, ""].join(LINE_BREAK);
+  return [BYTE_ORDER_MARK + header, ...ringTexts, ""].join(LINE_BREAK);
 }

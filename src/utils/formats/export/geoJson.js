@@ -14,8 +14,8 @@ function formatGeometry(type, parts) {
 
 /** Resolves with an RFC 7946 FeatureCollection. `options` is `{ localizer, signal, onProgress }`. */
 export async function serializeGeoJson(measurements, options = {}) {
-  const { features, mapPoints, passCheckpoint } = await startExportTask(measurements, options);
-  const serializePath = async (points) => formatArray(await mapPoints(points, formatPosition));
+  const { features, joinPoints, passCheckpoint } = await startExportTask(measurements, options);
+  const serializePath = async (points) => `[${await joinPoints(points, formatPosition, ",")}]`;
   const serializePolygon = async (rings) => formatArray(await mapInSeries(rings, serializePath));
 
   const featureTexts = await mapInSeries(features, async (feature) => {
@@ -27,7 +27,10 @@ export async function serializeGeoJson(measurements, options = {}) {
     const geometry =
       feature.kind === "line"
         ? formatGeometry("LineString", await mapInSeries(listPlanarLines(feature), serializePath))
-        : formatGeometry("Polygon", await mapInSeries(listPlanarPolygons(feature), serializePolygon));
+        : formatGeometry(
+            "Polygon",
+            await mapInSeries(await listPlanarPolygons(feature, passCheckpoint), serializePolygon),
+          );
     return `{"type":"Feature","properties":${JSON.stringify(properties)},"geometry":${geometry}}`;
   });
   return `{"type":"FeatureCollection","features":[\n${featureTexts.join(",\n")}\n]}\n`;

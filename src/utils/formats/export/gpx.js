@@ -14,13 +14,13 @@ function formatTrackPoint({ lat, lng }) {
  * GPX has no holes, so they are left out. `options` is `{ title, signal, onProgress }`.
  */
 export async function serializeGpx(measurements, options = {}) {
-  const { features, mapPoints } = await startExportTask(measurements, options);
+  const { features, joinPoints } = await startExportTask(measurements, options);
 
   const tracks = await mapInSeries(features, ({ name, note, kind, shapes }) =>
     mapInSeries(shapes, async ({ points }) => {
-      const trackPoints = await mapPoints(kind === "line" ? points : [...points, points[0]], formatTrackPoint);
+      const trackPoints = await joinPoints(kind === "line" ? points : [...points, points[0]], formatTrackPoint, "\n");
       const header = `${createTextElement("name", name)}${createTextElement("desc", note)}<type>${kind}</type>`;
-      return `<trk>${header}\n<trkseg>\n${trackPoints.join("\n")}\n</trkseg></trk>`;
+      return `<trk>${header}\n<trkseg>\n${trackPoints}\n</trkseg></trk>`;
     }),
   );
   return [

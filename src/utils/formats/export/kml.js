@@ -42,10 +42,10 @@ function formatExtendedData(attributes) {
 
 /** Resolves with a KML 2.2 document. `options` is `{ title, localizer, signal, onProgress }`. */
 export async function serializeKml(measurements, options = {}) {
-  const { features, mapPoints, passCheckpoint } = await startExportTask(measurements, options);
+  const { features, joinPoints, passCheckpoint } = await startExportTask(measurements, options);
 
   async function serializeCoordinates(points) {
-    return `<coordinates>${(await mapPoints(points, formatTuple)).join(" ")}</coordinates>`;
+    return `<coordinates>${await joinPoints(points, formatTuple, " ")}</coordinates>`;
   }
 
   async function serializeLine(points) {
@@ -64,7 +64,7 @@ export async function serializeKml(measurements, options = {}) {
     const geometries =
       feature.kind === "line"
         ? await mapInSeries(listPlanarLines(feature), serializeLine)
-        : await mapInSeries(listPlanarPolygons(feature), serializePolygon);
+        : await mapInSeries(await listPlanarPolygons(feature, passCheckpoint), serializePolygon);
     return [
       `<Placemark>${createTextElement("name", feature.name)}${formatDescription(feature.note)}`,
       `<styleUrl>#${getStyleId(feature)}</styleUrl>`,

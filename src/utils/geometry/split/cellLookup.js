@@ -1,4 +1,5 @@
 import { maxBy } from "es-toolkit";
+import { runSteps, runStepsWithCheckpoints } from "../../scheduling";
 import { computeBounds, wrapLongitude } from "../bounds";
 import { isPointInRing } from "../ring";
 
@@ -19,7 +20,8 @@ function listInteriorSpans(rings, lat, west) {
   const crossings = [];
   for (const ring of rings) {
     let start = ring.at(-1);
-    for (const end of ring) {
+    for (let index = 0; index < ring.length; index += 1) {
+      const end = ring[index];
       if (start.lat > lat !== end.lat > lat) {
         const fraction = (lat - start.lat) / (end.lat - start.lat);
         crossings.push(wrapLongitude(start.lng - west) + fraction * wrapLongitude(end.lng - start.lng));
@@ -31,15 +33,26 @@ function listInteriorSpans(rings, lat, west) {
   return crossings.flatMap((from, index) => (index % 2 === 0 ? [{ from, to: crossings[index + 1] }] : []));
 }
 
-/** Returns a point well inside a polygon, also when it is concave or has holes. */
-export function findInteriorPoint({ points, holes }) {
+function* searchInteriorPoint({ points, holes }) {
   const { south, west, north } = computeBounds(points);
-  const candidates = SCAN_LINE_FRACTIONS.flatMap((fraction, index) => {
+  const candidates = [];
+  for (const [index, fraction] of SCAN_LINE_FRACTIONS.entries()) {
+    yield;
     const lat = south + (north - south) * fraction;
-    return listInteriorSpans([points, ...holes], lat, west).map(({ from, to }) => ({
-      point: { lat, lng: wrapLongitude(west + (from + to) / 2) },
-      score: (to - from) / (index === 0 ? 1 : OFF_CENTER_PENALTY),
-    }));
-  });
+    for (const { from, to } of listInteriorSpans([points, ...holes], lat, west)) {
+      const point = { lat, lng: wrapLongitude(west + (from + to) / 2) };
+      candidates.push({ point, score: (to - from) / (index === 0 ? 1 : OFF_CENTER_PENALTY) });
+    }
+  }
   return maxBy(candidates, ({ score }) => score)?.point ?? points[0];
+}
+
+/** Returns a point well inside a polygon, also when it is concave or has holes. */
+export function findInteriorPoint(polygon) {
+  return runSteps(searchInteriorPoint(polygon));
+}
+
+/** `findInteriorPoint` for a polygon of any size. */
+export function findInteriorPointInSteps(polygon, passCheckpoint) {
+  return runStepsWithCheckpoints(searchInteriorPoint(polygon), passCheckpoint);
 }

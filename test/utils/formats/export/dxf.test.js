@@ -1,6 +1,6 @@
 import { chunk } from "es-toolkit";
 import { serializeDxf } from "../../../../src/utils/formats/export/dxf/dxf";
-import { createRing, createSquare } from "../../../support/shapes";
+import { createCircle, createRing, createSquare } from "../../../support/shapes";
 import { createMeasurement, FENCE, PLOT_WITH_GRID, PLOT_WITH_HOLE, TAVEUNI } from "./sampleMeasurements";
 
 /** Resolves with the file's objects, each `{ type, listValues(code) }`. */
@@ -47,6 +47,13 @@ test("puts the origin at the area's centroid, not at the center of the bounds", 
 
   expect(polyline.listValues(10).map(Number)).toEqual(expectMeters([-10, 20, -10]));
   expect(polyline.listValues(20).map(Number)).toEqual(expectMeters([-20, -20, 40]));
+});
+
+test("puts the origin at the centroid of a ring of 10,000 vertices", async () => {
+  const [polyline] = await readEntities("LWPOLYLINE", [{ name: "Lake", points: createCircle(100, 10_000) }]);
+
+  const firstVertex = [10, 20].map((code) => Number(polyline.listValues(code)[0]));
+  expect(firstVertex).toEqual([100, 0].map((valueM) => expect.closeTo(valueM, 2)));
 });
 
 test("closes rings, leaves a line open, and gives each kind its layer", async () => {

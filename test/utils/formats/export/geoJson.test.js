@@ -1,7 +1,7 @@
 import { createLocalizer } from "../../../../src/i18n/createLocalizer";
 import { serializeGeoJson } from "../../../../src/utils/formats/export/geoJson";
 import { createDefaultSettings } from "../../../../src/utils/schemas/settingsSchema";
-import { createSquare, SQUARE_100_M } from "../../../support/shapes";
+import { createCircle, createSquare, SQUARE_100_M } from "../../../support/shapes";
 import {
   ANTIMERIDIAN_LINE,
   ANTIMERIDIAN_PLOT,
@@ -35,6 +35,14 @@ test.each([
       expectPositions(pickVertices(hole, [0, 3, 2, 1, 0])),
     ],
   });
+});
+
+test("writes every vertex of a clockwise ring of 10,000, counter-clockwise", async () => {
+  const circle = createCircle(100, 10_000);
+
+  const [{ geometry }] = await readFeatures([{ name: "Lake", points: [circle[0], ...circle.slice(1).reverse()] }]);
+
+  expect(geometry.coordinates).toEqual([expectPositions([...circle, circle[0]])]);
 });
 
 test("writes the name with the gross, excluded and net area", async () => {

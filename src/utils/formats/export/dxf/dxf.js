@@ -33,9 +33,11 @@ function extendExtents({ min, max }, { x, y }) {
  * `options` is `{ signal, onProgress }`.
  */
 export async function serializeDxf(measurements, options = {}) {
-  const { features, mapPoints, passCheckpoint } = await startExportTask(measurements, options);
-  const origin = computeCentroid(features.filter((feature) => !isSplitFeature(feature)));
-  await passCheckpoint();
+  const { features, joinPoints, passCheckpoint } = await startExportTask(measurements, options);
+  const origin = await computeCentroid(
+    features.filter((feature) => !isSplitFeature(feature)),
+    passCheckpoint,
+  );
   const { project } = createLocalProjection(origin);
   const allocateHandle = createHandleAllocator();
   const extents = { min: { x: 0, y: 0 }, max: { x: 0, y: 0 } };
@@ -62,15 +64,14 @@ export async function serializeDxf(measurements, options = {}) {
     const polylines = await mapInSeries(feature.shapes, (shape) =>
       mapInSeries(listRings(shape), async (ring, ringIndex) => {
         const polylineGroups = [100, "AcDbPolyline", 90, ring.length, 70, closedFlag];
-        const vertices = await mapPoints(ring, formatVertex);
-        return formatEntity("LWPOLYLINE", getRingLayer(feature, ringIndex), polylineGroups) + vertices.join("");
+        const vertices = await joinPoints(ring, formatVertex);
+        return formatEntity("LWPOLYLINE", getRingLayer(feature, ringIndex), polylineGroups) + vertices;
       }),
     );
     const [text, layer] = isSplitFeature(feature)
       ? [String(feature.number), LAYERS.split]
       : [feature.name, LAYERS.label];
-    const center = project(findLabelPoint(feature));
-    await passCheckpoint();
+    const center = project(await findLabelPoint(feature, passCheckpoint));
     return polylines.flat().join("") + formatText(text, layer, center, feature.perimeterM * LABEL_HEIGHT_FRACTION);
   }
 

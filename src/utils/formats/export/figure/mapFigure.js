@@ -70,7 +70,7 @@ function drawCells(cells, hasImagery) {
  */
 export async function renderMapFigure(measurements, options) {
   const { bounds, mapViewport, width, numbersVertices = false, localizer, lengthUnit, signal } = options;
-  const { features, mapPoints, passCheckpoint } = await startExportTask(measurements, { signal });
+  const { features, mapPoints, joinPoints, passCheckpoint } = await startExportTask(measurements, { signal });
   const frame = { width, height: width / FIGURE_ASPECT_RATIO, padding: NO_PADDING };
   const hasImagery = Boolean(mapViewport);
   const viewport = hasImagery ? scaleViewport(mapViewport, frame) : fitOutlineViewport(bounds, frame);
@@ -82,34 +82,34 @@ export async function renderMapFigure(measurements, options) {
     const rings = feature.shapes.flatMap(listRings);
     const paths = await mapInSeries(rings, (ring) => mapPoints(ring, project));
     const pathData = paths.map((path) => formatPathData(dropInvisibleVertices(path), feature.kind !== "line")).join("");
+    await passCheckpoint();
     return { ...feature, rings, paths, pathData };
   }
 
   async function markVerticesAndEdges({ kind, rings, paths }) {
-    const vertexMarks = await mapInSeries(paths, async (path, ringIndex) => {
+    const vertexMarks = await mapInSeries(paths, (path, ringIndex) => {
       const markVertex = layout.createVertexMarker(path, {
         isClosed: kind !== "line",
         formatNumber: numbersVertices && ((index) => formatVertexNumber(ringIndex, index)),
       });
-      return (await mapPoints(path, markVertex)).join("");
+      return joinPoints(path, markVertex);
     });
     const cutEnds = numbersVertices ? (measurements[0].split?.cuts ?? []).flatMap(listCutEnds) : [];
     const cutLabels = cutEnds.map(({ name, point }) => layout.placeLabel(project(point), name));
-    const edgeLabels = await mapInSeries(paths, async (path, ringIndex) => {
-      const labels = await mapPoints(kind === "line" ? path.slice(0, -1) : path, (start, index) =>
+    const edgeLabels = await mapInSeries(paths, (path, ringIndex) =>
+      joinPoints(kind === "line" ? path.slice(0, -1) : path, (start, index) =>
         layout.placeEdgeLabel(start, path[(index + 1) % path.length], () =>
           localizer.formatEdgeLength(measureOutgoingEdge(rings[ringIndex], index, kind).lengthM),
         ),
-      );
-      return labels.join("");
-    });
+      ),
+    );
     return [...edgeLabels, ...cutLabels, ...vertexMarks].join("");
   }
 
   async function numberFeatures(numberedFeatures, placeNumber) {
     const numbers = await mapInSeries(numberedFeatures, async (feature, index) => {
       await passCheckpoint();
-      return placeNumber(project(findLabelPoint(feature)), String(feature.number ?? index + 1));
+      return placeNumber(project(await findLabelPoint(feature, passCheckpoint)), String(feature.number ?? index + 1));
     });
     return numbers.join("");
   }

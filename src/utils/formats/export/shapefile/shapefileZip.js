@@ -17,10 +17,9 @@ const WGS84_WKT =
 const ZIP_OPTIONS = { type: "uint8array", streamFiles: true, compression: "DEFLATE", compressionOptions: { level: 1 } };
 
 /** A Shapefile winds outer rings clockwise and holes counter-clockwise, the reverse of GeoJSON. */
-function listPolygonParts(feature) {
-  return listPlanarPolygons(feature)
-    .flat()
-    .map((ring) => ring.reverse());
+async function listPolygonParts(feature, passCheckpoint) {
+  const polygons = await listPlanarPolygons(feature, passCheckpoint);
+  return polygons.flat().map((ring) => ring.reverse());
 }
 
 // A Shapefile holds one geometry type. Cells have a layer of their own, so that no layer's areas add up to twice the land.
@@ -47,7 +46,9 @@ export async function serializeShapefileZip(measurements, { title = "", signal, 
   for (const { suffix, includes, shapeType, listParts } of LAYERS) {
     const layerFeatures = features.filter(includes);
     if (layerFeatures.length > 0) {
-      const records = await mapInSeries(layerFeatures, (feature) => passCheckpoint().then(() => listParts(feature)));
+      const records = await mapInSeries(layerFeatures, (feature) =>
+        passCheckpoint().then(() => listParts(feature, passCheckpoint)),
+      );
       const files = {
         ...(await encodeShapeFiles(shapeType, records, mapPoints)),
         dbf: await encodeAttributeFile(layerFeatures, passCheckpoint),
