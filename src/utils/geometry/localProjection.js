@@ -1,9 +1,7 @@
-import { Constants } from "geographiclib-geodesic";
 import { RADIANS_PER_DEGREE } from "./angles";
 import { wrapLongitude } from "./bounds";
+import { ECCENTRICITY_SQUARED, EQUATORIAL_RADIUS_M } from "./ellipsoid";
 
-const { a: SEMI_MAJOR_AXIS_M, f: FLATTENING } = Constants.WGS84;
-const ECCENTRICITY_SQUARED = FLATTENING * (2 - FLATTENING);
 const ECCENTRICITY = Math.sqrt(ECCENTRICITY_SQUARED);
 const CONVERGENCE_THRESHOLD = 1e-13;
 
@@ -38,7 +36,8 @@ export function createLocalProjection(origin) {
   const originLatRad = origin.lat * RADIANS_PER_DEGREE;
   const sinLat = Math.sin(originLatRad);
   const cosLat = Math.cos(originLatRad);
-  const radiusM = (SEMI_MAJOR_AXIS_M * Math.sqrt(1 - ECCENTRICITY_SQUARED)) / (1 - ECCENTRICITY_SQUARED * sinLat ** 2);
+  const radiusM =
+    (EQUATORIAL_RADIUS_M * Math.sqrt(1 - ECCENTRICITY_SQUARED)) / (1 - ECCENTRICITY_SQUARED * sinLat ** 2);
   const exponent = Math.sqrt(1 + (ECCENTRICITY_SQUARED * cosLat ** 4) / (1 - ECCENTRICITY_SQUARED));
   // Sine and cosine of the origin's latitude on the sphere. The cosine's form keeps its precision near a pole.
   const sinOrigin = sinLat / exponent;

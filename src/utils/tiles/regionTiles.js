@@ -1,7 +1,7 @@
 import { clamp, range, sumBy } from "es-toolkit";
-import { Constants } from "geographiclib-geodesic";
 import { RADIANS_PER_DEGREE } from "../geometry/angles";
 import { wrapLongitude } from "../geometry/bounds";
+import { ECCENTRICITY_SQUARED, EQUATORIAL_RADIUS_M } from "../geometry/ellipsoid";
 import { computeDestination } from "../geometry/geodesic";
 import { unprojectLatitude } from "../geometry/viewport";
 import { findColumnSpan, findTileRow, listRowTiles } from "./tileGrid";
@@ -11,9 +11,6 @@ export const MAX_REGION_RADIUS_KM = 20;
 export const MIN_REGION_ZOOM = 10;
 export const MAX_REGION_ZOOM = 19;
 export const MAX_REGION_TILE_COUNT = 20_000;
-
-const { a: EQUATORIAL_RADIUS_M, f: FLATTENING } = Constants.WGS84;
-const ECCENTRICITY_SQUARED = FLATTENING * (2 - FLATTENING);
 
 /** Returns the radius of the WGS84 parallel at `lat` and its height above the equatorial plane. */
 function measureParallel(lat) {
