@@ -1,15 +1,12 @@
 import fc from "fast-check";
 import { createDisplayRings } from "../../../src/utils/geometry/displayRings";
-import {
-  areBoxesOverlapping,
-  layOutEdgeLabels,
-  MAX_EDGE_LABEL_COUNT,
-} from "../../../src/utils/geometry/edgeLabelLayout";
+import { layOutEdgeLabels, MAX_EDGE_LABEL_COUNT } from "../../../src/utils/geometry/edgeLabelLayout";
 import {
   layOutHandles,
   MAX_MIDPOINT_HANDLE_COUNT,
   MAX_VERTEX_HANDLE_COUNT,
 } from "../../../src/utils/geometry/handleLayout";
+import { areBoxesOverlapping } from "../../../src/utils/geometry/labelBox";
 import { NO_PADDING } from "../../../src/utils/geometry/viewport";
 import { createCircle, createRing, createSquare, DEFAULT_ORIGIN, SQUARE_100_M } from "../../support/shapes";
 

@@ -1,13 +1,10 @@
-import { areBoxesOverlapping } from "../edgeLabelLayout";
+import { areBoxesOverlapping, estimateLabelSize } from "../labelBox";
 import { computeMetersPerPoint, createScreenProjection } from "../viewport";
 import { findInteriorPoint } from "./cellLookup";
 
 const MAX_LABEL_COUNT = 80;
 const MIN_LABELLED_CELL_SIZE = 34;
 const MAX_ALWAYS_LABELLED_CUT_COUNT = 2;
-const LABEL_HEIGHT = 24;
-const LABEL_PADDING = 16;
-const CHARACTER_WIDTH = 8;
 
 /** Returns the two ends of a cut with the names that the map and the lists give them, such as 1A and 1B. */
 export function listCutEnds({ index, start, end }) {
@@ -52,7 +49,7 @@ export function layOutSplitLabels({ cells, cuts }, viewport, selectedIndex = nul
   const labels = [];
   for (const { point, ...label } of candidates) {
     const { x, y } = project(point);
-    const box = { x, y, width: LABEL_PADDING + CHARACTER_WIDTH * label.text.length, height: LABEL_HEIGHT };
+    const box = { x, y, ...estimateLabelSize(label.text) };
     const isVisible = x >= 0 && x <= width && y >= 0 && y <= height - padding.bottom;
     if (isVisible && !labels.some(({ position }) => areBoxesOverlapping(box, position))) {
       labels.push({ ...label, position: box });
