@@ -90,6 +90,7 @@ test("shares", async ({ page }) => {
   await pressByKey(page, "split.newMeasurement.action", { values: { name } });
   await captureScreen(page, "split-new-measurement");
   await pressByKey(page, "common.save");
+  await page.getByRole("dialog").waitFor({ state: "hidden" });
 
   await pressByKey(page, "split.save.shares");
   await scrollToSummary(page);

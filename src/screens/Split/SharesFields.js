@@ -2,7 +2,6 @@ import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Button } from "../../components/Button";
 import { Chip } from "../../components/Chip";
-import { Icon } from "../../components/Icon";
 import { useOverlays } from "../../components/overlays/useOverlays";
 import { TapTarget } from "../../components/TapTarget";
 import { useLocalizer } from "../../state/AppContext";
@@ -15,7 +14,7 @@ const DIRECTION_ICONS = { across: "swap-vertical", along: "swap-horizontal", rev
 
 function PercentagesButton({ percentages, onPress }) {
   const { t, formatNumber } = useLocalizer();
-  const text = percentages.map((percentage) => formatNumber(percentage, 2)).join(" / ");
+  const text = percentages.map((percentage) => formatNumber(percentage, 2)).join("/");
   return (
     <TapTarget
       aria-label={`${t("split.shares.percentages")}, ${text}`}
@@ -23,12 +22,9 @@ function PercentagesButton({ percentages, onPress }) {
       onPress={onPress}
     >
       <AppText variant="caption">{t("split.shares.percentages")}</AppText>
-      <View className="flex-row items-center gap-1 py-0.5">
-        <AppText variant="row" numberOfLines={1} className="flex-1 font-semibold">
-          {text}
-        </AppText>
-        <Icon name="create-outline" size={18} />
-      </View>
+      <AppText variant="row" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.7} className="font-semibold">
+        {text}
+      </AppText>
     </TapTarget>
   );
 }
