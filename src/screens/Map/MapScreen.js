@@ -15,6 +15,7 @@ import { MapHeader } from "./MapHeader";
 import { ControlPanel } from "./panel/ControlPanel";
 import { VertexCard } from "./panel/VertexCard";
 import { useDraft } from "./useDraft";
+import { useEditedAttributeSync } from "./useEditedAttributeSync";
 import { useInputMode } from "./useInputMode";
 import { useMapCommands } from "./useMapCommands";
 import { useRouteParams } from "./useRouteParams";
@@ -41,6 +42,7 @@ export function MapScreen() {
   const coveredHeight = cardHeight > 0 ? cardOffset + cardHeight : 0;
   const commands = useMapCommands(mapRef, { findSnap: savedPlots.findSnap, coveredHeight });
   const editOpening = useRouteParams(commands, viewport !== null);
+  useEditedAttributeSync();
   useRecoveredPhotoRedirect();
 
   const panelBottom = Math.max(insets.bottom, PANEL_MARGIN);

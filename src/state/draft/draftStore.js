@@ -131,6 +131,13 @@ export function createDraftStore({ services, showError }) {
         showSession({ ...draft, analysis, editing }, pickSession(get()));
       },
 
+      setEditedAttributes(measurementId, { name, color }) {
+        const { editing } = get();
+        if (editing?.measurementId === measurementId) {
+          set({ editing: { ...editing, name, color } });
+        }
+      },
+
       /** Moves a walk's corners into the draft. Resolves with false, and shows why, when the edit or its write fails. */
       async appendWalk(points, accuracyM) {
         if (!unpersistedEdits.appendVertices(points, { source: "gps", accuracyM })) {

@@ -98,6 +98,20 @@ describe("editing", () => {
     expect(await services.library.listMeasurements({})).toMatchObject([{ areaM2: expect.closeTo(5000, 1) }]);
   });
 
+  test("shows the name that the measurement is given during the edit", async () => {
+    const { navigate, measurement } = await renderEdit();
+    await navigate("Detail", { measurementId: measurement.id });
+    await pressControl("More");
+    await pressControl("Rename");
+    fireEvent.changeText(await screen.findByLabelText("Name"), "South field");
+    await pressControl("Save");
+    await screen.findByRole("heading", { name: "South field" });
+
+    await pressControl("Back");
+
+    expect(await screen.findByText("South field")).toBeOnTheScreen();
+  });
+
   test("continues when the same measurement is opened again", async () => {
     const { navigate, measurement } = await renderEdit();
 
