@@ -1,6 +1,6 @@
 import { noop, sumBy } from "es-toolkit";
 import { assertImportSize } from "../utils/formats/import/limits";
-import { measurePolygonInSteps } from "../utils/geometry/geodesic";
+import { measureShapeInSteps } from "../utils/geometry/geodesic";
 import { isPointInRing } from "../utils/geometry/ring";
 import { findCrossingInSteps } from "../utils/geometry/selfIntersection";
 import { mapInSeries } from "../utils/mapInSeries";
@@ -27,7 +27,7 @@ async function detectOutsideHole({ points, holes }, passCheckpoint) {
 }
 
 async function inspectPlot(plot, passCheckpoint, onProgress) {
-  const figures = await measurePolygonInSteps(plot, passCheckpoint, onProgress);
+  const figures = plot.figures ?? (await measureShapeInSteps(plot, passCheckpoint, onProgress));
   const hasCrossingEdges = (await findCrossingInSteps([plot.points, ...plot.holes], passCheckpoint)) !== null;
   const hasOutsideHole = !hasCrossingEdges && (await detectOutsideHole(plot, passCheckpoint));
   const hasUnreadableText = (plot.name + plot.note).includes(REPLACEMENT_CHARACTER);

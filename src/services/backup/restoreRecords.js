@@ -8,7 +8,7 @@ import { upsertPhotos } from "../../db/photoRepository";
 import { deleteAllProjects, listProjectRecords, upsertProjects } from "../../db/projectRepository";
 import { findSplit, upsertSplit } from "../../db/splitRepository";
 import { planMerge, shouldReplaceSplit } from "../../utils/backup/mergePlan";
-import { measurePolygonInSteps, measureShape } from "../../utils/geometry/geodesic";
+import { measureShapeInSteps } from "../../utils/geometry/geodesic";
 
 const BATCH_SIZE = 20;
 
@@ -24,10 +24,7 @@ async function listLocalRecords(transaction) {
 
 /** The figures follow from the points, also in a file that was edited on a computer. */
 async function deriveFigures(measurement, passCheckpoint) {
-  const isLine = measurement.kind === "line";
-  const figures = isLine ? measureShape(measurement) : await measurePolygonInSteps(measurement, passCheckpoint);
-  await passCheckpoint();
-  return { ...measurement, ...figures };
+  return { ...measurement, ...(await measureShapeInSteps(measurement, passCheckpoint)) };
 }
 
 async function writeRecords(transaction, records, { passCheckpoint, onProgress }) {

@@ -2,7 +2,7 @@ import { chunk, isEqual, isUndefined, omitBy, pick, uniqBy } from "es-toolkit";
 import { v4 as createUuid } from "uuid";
 import * as measurementRepository from "../../db/measurementRepository";
 import { upsertPhotos } from "../../db/photoRepository";
-import { measureShape } from "../../utils/geometry/geodesic";
+import { measureShapeInSteps } from "../../utils/geometry/geodesic";
 import { createCheckpoint } from "../../utils/scheduling";
 import {
   DEFAULT_FOLDER_ID,
@@ -19,10 +19,10 @@ const SHAPE_FIELDS = ["kind", "points", "holes", "source", "accuracyM"];
 const getFolderId = (input) => input.folderId ?? DEFAULT_FOLDER_ID;
 
 /** `input.figures` is the result of `measureShape`, from a caller that has already measured the shape. */
-function createRecord(input, timestamp) {
+async function createRecord(input, timestamp, passCheckpoint = createCheckpoint()) {
   const folderId = getFolderId(input);
   const fields = parseInput(measurementInputSchema, input);
-  const { areaM2, perimeterM } = input.figures ?? measureShape(fields);
+  const { areaM2, perimeterM } = input.figures ?? (await measureShapeInSteps(fields, passCheckpoint));
   return { id: createUuid(), folderId, ...fields, areaM2, perimeterM, createdAt: timestamp, updatedAt: timestamp };
 }
 
@@ -41,7 +41,7 @@ export function createMeasurementCommands(database, photos) {
       const measurements = [];
       for (const batch of chunk(inputs, INSERT_BATCH_SIZE)) {
         for (const input of batch) {
-          measurements.push(createRecord(input, timestamp));
+          measurements.push(await createRecord(input, timestamp, passCheckpoint));
           await passCheckpoint();
         }
         await measurementRepository.upsertMeasurements(transaction, measurements.slice(-batch.length), passCheckpoint);
@@ -64,13 +64,14 @@ export function createMeasurementCommands(database, photos) {
     /** `shape` is `{ points, holes, kind?, source?, accuracyM?, figures? }`. Resolves with the record. */
     updateMeasurementShape: (id, shape, { beforeCommit } = {}) =>
       database.runTransaction(async (transaction) => {
+        const passCheckpoint = createCheckpoint();
         const stored = requireRecord(await measurementRepository.getMeasurement(transaction, id), "measurement", id);
         const changes = omitBy(pick(shape, SHAPE_FIELDS), isUndefined);
         const roofPitchDeg = shape.kind === "line" ? null : stored.roofPitchDeg;
         const fields = parseInput(measurementInputSchema, { ...stored, holes: [], roofPitchDeg, ...changes });
-        const { areaM2, perimeterM } = shape.figures ?? measureShape(fields);
+        const { areaM2, perimeterM } = shape.figures ?? (await measureShapeInSteps(fields, passCheckpoint));
         const measurement = { ...stored, ...fields, areaM2, perimeterM, updatedAt: new Date().toISOString() };
-        await measurementRepository.upsertMeasurements(transaction, [measurement]);
+        await measurementRepository.upsertMeasurements(transaction, [measurement], passCheckpoint);
         await beforeCommit?.(transaction);
         return measurement;
       }),
@@ -99,7 +100,7 @@ export function createMeasurementCommands(database, photos) {
     /** Copies a measurement and its photos into the same folder, under `name`. */
     async duplicateMeasurement(id, name) {
       const original = requireRecord(await measurementRepository.getMeasurement(database, id), "measurement", id);
-      const copy = createRecord({ ...original, name, figures: original }, new Date().toISOString());
+      const copy = await createRecord({ ...original, name, figures: original }, new Date().toISOString());
       await photos.copyPhotos(id, copy.id, (copiedPhotos) =>
         database.runTransaction(async (transaction) => {
           await measurementRepository.upsertMeasurements(transaction, [copy]);

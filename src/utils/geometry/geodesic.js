@@ -1,5 +1,6 @@
 import { Geodesic } from "geographiclib-geodesic";
-import { mapSlices } from "../mapSlices";
+import { mapInSeries } from "../mapInSeries";
+import { runSteps, runStepsWithCheckpoints } from "../scheduling";
 
 const { WGS84 } = Geodesic;
 const POINTS_PER_STEP = 250;
@@ -34,12 +35,6 @@ export function measureSignedRing(points) {
   return computeSignedFigures(addPoints(WGS84.Polygon(false), points));
 }
 
-/** Measures one implicitly closed ring of either winding. */
-export function measureRing(points) {
-  const { signedAreaM2, perimeterM } = measureSignedRing(points);
-  return { areaM2: Math.abs(signedAreaM2), perimeterM };
-}
-
 function subtractHoles([outerFigures, ...holeFigures]) {
   const excludedAreaM2 = holeFigures.reduce((sum, { signedAreaM2 }) => sum + Math.abs(signedAreaM2), 0);
   return {
@@ -48,32 +43,39 @@ function subtractHoles([outerFigures, ...holeFigures]) {
   };
 }
 
-/** Returns the area of the outer ring minus its holes, and the perimeter of the outer ring. */
-export function measurePolygon({ points, holes = [] }) {
-  return subtractHoles([points, ...holes].map(measureSignedRing));
-}
-
-/** Resolves with exactly the result of `measurePolygon`, and awaits `passCheckpoint` as it goes. `onProgress` follows the outer ring. */
-export async function measurePolygonInSteps({ points, holes = [] }, passCheckpoint, onProgress) {
+function* computeFigures({ kind, points, holes = [] }, onProgress) {
+  const isLine = kind === "line";
   const ringFigures = [];
   for (const ring of [points, ...holes]) {
-    const accumulator = WGS84.Polygon(false);
-    const addSlice = (slice, startIndex) => {
-      addPoints(accumulator, slice);
+    const accumulator = WGS84.Polygon(isLine);
+    for (let index = 0; index < ring.length; index += POINTS_PER_STEP) {
+      addPoints(accumulator, ring.slice(index, index + POINTS_PER_STEP));
       if (ring === points) {
-        onProgress?.(startIndex / ring.length);
+        onProgress?.(index / ring.length);
       }
-    };
-    await mapSlices(ring, passCheckpoint, addSlice, POINTS_PER_STEP);
+      yield;
+    }
     ringFigures.push(computeSignedFigures(accumulator));
   }
-  return subtractHoles(ringFigures);
+  return isLine ? { areaM2: 0, perimeterM: ringFigures[0].perimeterM } : subtractHoles(ringFigures);
 }
 
 /** Derives a measurement's stored figures. A line has no area, and its `perimeterM` is its length. */
 export function measureShape(shape) {
-  if (shape.kind === "line") {
-    return { areaM2: 0, perimeterM: computeSignedFigures(addPoints(WGS84.Polygon(true), shape.points)).perimeterM };
-  }
-  return measurePolygon(shape);
+  return runSteps(computeFigures(shape));
+}
+
+/** `measureShape` for a shape of any size. `onProgress` follows the outer ring. */
+export function measureShapeInSteps(shape, passCheckpoint, onProgress) {
+  return runStepsWithCheckpoints(computeFigures(shape, onProgress), passCheckpoint);
+}
+
+/** Returns the area of the outer ring minus its holes, and the perimeter of the outer ring. */
+export function measurePolygon({ points, holes }) {
+  return measureShape({ points, holes });
+}
+
+/** Resolves with the area of each of `holes`, in m². */
+export function measureHoleAreas(holes, passCheckpoint) {
+  return mapInSeries(holes, async (points) => (await measureShapeInSteps({ points }, passCheckpoint)).areaM2);
 }

@@ -1,4 +1,4 @@
-import { computeDestination, measureEdge, measureRing } from "../../../src/utils/geometry/geodesic";
+import { computeDestination, measureEdge, measurePolygon } from "../../../src/utils/geometry/geodesic";
 import { createLocalProjection } from "../../../src/utils/geometry/localProjection";
 import { createSquare } from "../../support/shapes";
 
@@ -29,7 +29,7 @@ describe.each(ORIGINS)("local projection at $lat, $lng", (origin) => {
       const [a, b, c, d] = square.map(project);
       const planarAreaM2 = ((c.x - a.x) * (d.y - b.y) - (c.y - a.y) * (d.x - b.x)) / 2;
 
-      expect(Math.abs(planarAreaM2 / measureRing(square).areaM2 - 1)).toBeLessThan(1e-5);
+      expect(Math.abs(planarAreaM2 / measurePolygon({ points: square }).areaM2 - 1)).toBeLessThan(1e-5);
     }
   });
 

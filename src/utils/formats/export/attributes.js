@@ -1,13 +1,11 @@
-import { isNil, omitBy, round, sumBy } from "es-toolkit";
-import { measurePolygonInSteps } from "../../geometry/geodesic";
+import { isNil, omitBy, round, sum } from "es-toolkit";
+import { measureHoleAreas } from "../../geometry/geodesic";
 import { computeSlopedArea } from "../../geometry/roofPitch";
-import { mapInSeries } from "../../mapInSeries";
 
 const FIGURE_DECIMAL_PLACES = 6;
 
 export async function measureExcludedArea(holes, passCheckpoint) {
-  const holeFigures = await mapInSeries(holes, (points) => measurePolygonInSteps({ points }, passCheckpoint));
-  return sumBy(holeFigures, ({ areaM2 }) => areaM2);
+  return sum(await measureHoleAreas(holes, passCheckpoint));
 }
 
 async function listAreaFigures({ shapes, areaM2, perimeterM, roofPitchDeg }, passCheckpoint) {

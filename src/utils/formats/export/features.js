@@ -1,15 +1,18 @@
 import { sumBy } from "es-toolkit";
-import { measureEdge, measureRing, measureShape } from "../../geometry/geodesic";
+import { measureEdge, measureShapeInSteps } from "../../geometry/geodesic";
+import { mapInSeries } from "../../mapInSeries";
 import { DEFAULT_PLOT_COLOR } from "../../theme";
 
-function createMeasurementFeature(measurement) {
+async function createMeasurementFeature(measurement, passCheckpoint) {
   const { name, note = "", kind = "area", color = DEFAULT_PLOT_COLOR, points, holes = [] } = measurement;
-  const { areaM2, perimeterM } = measurement.areaM2 === undefined ? measureShape(measurement) : measurement;
+  const { areaM2, perimeterM } =
+    measurement.areaM2 === undefined ? await measureShapeInSteps(measurement, passCheckpoint) : measurement;
   const { roofPitchDeg = null, accuracyM = null } = measurement;
   return { name, note, kind, color, shapes: [{ points, holes }], areaM2, perimeterM, roofPitchDeg, accuracyM };
 }
 
-function createCellFeature(parentFeature, splitKind, { index, polygons, areaM2 }) {
+async function createCellFeature(parentFeature, splitKind, { index, polygons, areaM2 }, passCheckpoint) {
+  const outlineFigures = await mapInSeries(polygons, ({ points }) => measureShapeInSteps({ points }, passCheckpoint));
   return {
     name: `${parentFeature.name} #${index + 1}`,
     number: index + 1,
@@ -18,7 +21,7 @@ function createCellFeature(parentFeature, splitKind, { index, polygons, areaM2 }
     color: parentFeature.color,
     shapes: polygons,
     areaM2,
-    perimeterM: sumBy(polygons, ({ points }) => measureRing(points).perimeterM),
+    perimeterM: sumBy(outlineFigures, ({ perimeterM }) => perimeterM),
     roofPitchDeg: null,
     accuracyM: null,
   };
@@ -31,12 +34,11 @@ function createCellFeature(parentFeature, splitKind, { index, polygons, areaM2 }
 export async function listFeatures(measurements, passCheckpoint) {
   const features = [];
   for (const measurement of measurements) {
-    const feature = createMeasurementFeature(measurement);
+    const feature = await createMeasurementFeature(measurement, passCheckpoint);
     features.push(feature);
     await passCheckpoint();
     for (const cell of measurement.split?.cells ?? []) {
-      features.push(createCellFeature(feature, measurement.split.kind, cell));
-      await passCheckpoint();
+      features.push(await createCellFeature(feature, measurement.split.kind, cell, passCheckpoint));
     }
   }
   return features;

@@ -76,8 +76,8 @@ async function createMeasurements(plots, defaultName, passCheckpoint) {
 
 /**
  * Reads a KML, KMZ, GPX or GeoJSON file. Resolves with `measurements`, each `{ name, note, points, holes,
- * isTextShortened }`, and `skipped`, each `{ name, reason }`. A plot without a name gets `defaultName`. Rejects with the
- * code "file_too_large", "invalid_format", "no_polygons", "unsupported_crs" or "cancelled".
+ * isTextShortened, figures? }`, and `skipped`, each `{ name, reason }`. A plot without a name gets `defaultName`. Rejects
+ * with the code "file_too_large", "invalid_format", "no_polygons", "unsupported_crs" or "cancelled".
  */
 export async function parseImportFile(bytes, { onProgress = noop, signal, defaultName = "" } = {}) {
   assertImportSize(bytes.length);

@@ -1,7 +1,7 @@
 import { AppError } from "../../AppError";
 import { joinPolygonsAtAntimeridian } from "../../geometry/antimeridian";
 import { wrapLongitude } from "../../geometry/bounds";
-import { measurePolygonInSteps } from "../../geometry/geodesic";
+import { measureShapeInSteps } from "../../geometry/geodesic";
 import { isSamePoint } from "../../geometry/ring";
 import { POINTS_PER_CHECKPOINT } from "./features";
 
@@ -55,15 +55,18 @@ async function readPolygon(fileRings, passCheckpoint) {
       return { reason };
     }
     rings.push(points);
+    await passCheckpoint();
   }
   if (!isRing(rings[0] ?? [])) {
     return { reason: "too_few_points" };
   }
   const shape = { points: rings[0], holes: rings.slice(1).filter(isRing) };
-  if (shape.holes.length > 0 && (await measurePolygonInSteps(shape, passCheckpoint)).areaM2 < MIN_REMAINING_AREA_M2) {
-    return { reason: "no_area" };
+  if (shape.holes.length === 0) {
+    return { shape };
   }
-  return { shape };
+  // Holes can cover the whole outline. The figures go with the shape, because measuring is most of an import's time.
+  const figures = await measureShapeInSteps(shape, passCheckpoint);
+  return figures.areaM2 < MIN_REMAINING_AREA_M2 ? { reason: "no_area" } : { shape: { ...shape, figures } };
 }
 
 async function readGeometry({ type, rings, points, reason }, passCheckpoint) {
