@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { answerDialog, renderDetail, typeText } from "../support/library";
 import { findMap, pressControl } from "../support/renderApp";
-import { createCircle, createRing, createSquare, SQUARE_100_M } from "../support/shapes";
+import { createCircle, createRing, createSquare, offsetPoint, SQUARE_100_M } from "../support/shapes";
 
 function expectFigure(label, text) {
   const figure = screen.UNSAFE_root.findAll(({ type, props }) => type === "View" && props.accessible && !props.role);
@@ -46,6 +46,20 @@ test("warns when edges cross", async () => {
   await renderDetail({ points: [0, 2, 1, 3].map((index) => SQUARE_100_M[index]) });
 
   expect(screen.getByText("Edges cross — area may be wrong")).toBeOnTheScreen();
+});
+
+test("warns when edges cross in an outline of 20,000 points", async () => {
+  const circle = createCircle(500, 20_000);
+
+  await renderDetail({ points: circle.with(0, offsetPoint(-600, 0)) });
+
+  expect(await screen.findByText("Edges cross — area may be wrong")).toBeOnTheScreen();
+});
+
+test("heads the points of each hole with its area", async () => {
+  await renderDetail({ points: createSquare(200), holes: [createSquare(100)] });
+
+  expect(await screen.findByText("Excluded area 1 · 1.00 ha")).toBeOnTheScreen();
 });
 
 test("a rise of 9 in 12 makes the sloped area a quarter larger", async () => {

@@ -1,17 +1,12 @@
-import { sumBy } from "es-toolkit";
-import { useMemo } from "react";
+import { sum } from "es-toolkit";
 import { View } from "react-native";
 import { AppText } from "../../components/AppText";
 import { Card } from "../../components/Card";
 import { Notice } from "../../components/Notice";
 import { UnitChip } from "../../components/units/UnitChip";
 import { useLocalizer, useSettings } from "../../state/AppContext";
-import { measureRing } from "../../utils/geometry/geodesic";
 import { computeSlopedArea } from "../../utils/geometry/roofPitch";
-import { hasSelfIntersection } from "../../utils/geometry/selfIntersection";
-
-// Above this, the check would delay the screen noticeably. Import and the Map screen warn at any size.
-const MAX_CHECKED_VERTEX_COUNT = 10_000;
+import { PENDING_TEXT } from "./useShapeInspection";
 
 function FigureRow({ figures, className = "" }) {
   return (
@@ -54,16 +49,13 @@ function LengthReadout({ lengthM }) {
   );
 }
 
-export function FiguresCard({ measurement }) {
+/** `inspection` is the result of `useShapeInspection`. */
+export function FiguresCard({ measurement, inspection }) {
   const { t, formatArea, formatAreaValue, formatLength, formatEdgeLength, formatNumber } = useLocalizer();
   const areaUnit = useSettings((settings) => settings.areaUnit);
   const { kind, points, holes, areaM2, perimeterM, accuracyM, roofPitchDeg } = measurement;
   const isArea = kind === "area";
-  const excludedAreaM2 = useMemo(() => sumBy(holes, (hole) => measureRing(hole).areaM2), [holes]);
-  const hasCrossingEdges = useMemo(
-    () => points.length <= MAX_CHECKED_VERTEX_COUNT && hasSelfIntersection({ kind, points, holes }),
-    [kind, points, holes],
-  );
+  const excludedAreaM2 = inspection && sum(inspection.holeAreasM2);
 
   const basicFigures = [
     isArea && areaUnit !== "m2" && { label: t("detail.squareMeters"), text: formatAreaValue(areaM2, "m2") },
@@ -72,8 +64,8 @@ export function FiguresCard({ measurement }) {
     accuracyM !== null && { label: t("detail.gpsAccuracy"), text: `±${formatEdgeLength(accuracyM)}` },
   ];
   const exclusionFigures = holes.length > 0 && [
-    { label: t("detail.grossArea"), text: formatArea(areaM2 + excludedAreaM2) },
-    { label: t("detail.excludedArea"), text: formatArea(excludedAreaM2) },
+    { label: t("detail.grossArea"), text: inspection ? formatArea(areaM2 + excludedAreaM2) : PENDING_TEXT },
+    { label: t("detail.excludedArea"), text: inspection ? formatArea(excludedAreaM2) : PENDING_TEXT },
     { label: t("detail.netArea"), text: formatArea(areaM2) },
   ];
   const roofFigures = isArea &&
@@ -85,7 +77,7 @@ export function FiguresCard({ measurement }) {
   return (
     <Card className="gap-2.5 py-3.5">
       {isArea ? <AreaReadout areaM2={areaM2} /> : <LengthReadout lengthM={perimeterM} />}
-      {hasCrossingEdges && <Notice tone="warning" message={t("map.edgesCross")} />}
+      {inspection?.hasCrossingEdges && <Notice tone="warning" message={t("map.edgesCross")} />}
       <FigureRow figures={basicFigures} />
       {exclusionFigures && <FigureRow figures={exclusionFigures} className="border-t border-divider pt-2.5" />}
       {roofFigures && <FigureRow figures={roofFigures} className="border-t border-divider pt-2.5" />}

@@ -13,6 +13,7 @@ import { NoteField } from "./NoteField";
 import { PhotoSection } from "./PhotoSection";
 import { RoofPitchRow } from "./RoofPitchRow";
 import { SplitSummary } from "./SplitSummary";
+import { useShapeInspection } from "./useShapeInspection";
 import { VertexTable } from "./VertexTable";
 
 const MAP_HEIGHT_RATIO = 0.38;
@@ -26,6 +27,7 @@ export function MeasurementDetail({ measurement }) {
   const noteOffsetRef = useRef(0);
   const [mapHeight, setMapHeight] = useState(MIN_MAP_HEIGHT);
   const [isMapScrolledAway, setIsMapScrolledAway] = useState(false);
+  const inspection = useShapeInspection(measurement);
   const isArea = measurement.kind === "area";
   const contentScrollOffset = mapHeight - RADII.panel - insets.top - TOP_BAR_HEIGHT;
 
@@ -47,7 +49,7 @@ export function MeasurementDetail({ measurement }) {
       <View className="rounded-t-panel bg-background" style={{ marginTop: -RADII.panel }}>
         <View className="w-full max-w-content gap-3 self-center px-4 pt-3">
           <DetailHeading measurement={measurement} />
-          <FiguresCard measurement={measurement} />
+          <FiguresCard measurement={measurement} inspection={inspection} />
           <DetailActions measurement={measurement} />
           <PhotoSection measurementId={measurement.id} />
           <View onLayout={({ nativeEvent }) => (noteOffsetRef.current = nativeEvent.layout.y)}>
@@ -66,6 +68,7 @@ export function MeasurementDetail({ measurement }) {
         <VertexTable
           ref={tableRef}
           measurement={measurement}
+          holeAreasM2={inspection?.holeAreasM2}
           ListHeaderComponent={header}
           ListFooterComponent={<View style={{ height: insets.bottom + 24 }} />}
           onScroll={({ nativeEvent }) => setIsMapScrolledAway(nativeEvent.contentOffset.y > contentScrollOffset)}

@@ -5,8 +5,8 @@ import { Section } from "../../components/Section";
 import { useCopyText } from "../../components/useCopyText";
 import { useLocalizer } from "../../state/AppContext";
 import { formatCoordinateForClipboard } from "../../utils/coordinates/formatCoordinate";
-import { measureRing } from "../../utils/geometry/geodesic";
 import { listRings } from "../../utils/geometry/ring";
+import { PENDING_TEXT } from "./useShapeInspection";
 import { VertexRow } from "./VertexRow";
 
 // Android passes the clipboard through a Binder transaction of at most 1 MB, and a point takes about 22 bytes.
@@ -14,11 +14,11 @@ const MAX_COPIED_POINT_COUNT = 20_000;
 
 const getVertexKey = (_point, index) => String(index);
 
-function RingHeading({ ring, ringIndex }) {
+function RingHeading({ ring, ringIndex, holeAreasM2 }) {
   const { t, formatArea } = useLocalizer();
   const { showToast } = useOverlays();
   const copyText = useCopyText();
-  const holeAreaM2 = useMemo(() => (ringIndex === 0 ? null : measureRing(ring).areaM2), [ring, ringIndex]);
+  const formatHoleArea = () => (holeAreasM2 ? formatArea(holeAreasM2[ringIndex - 1]) : PENDING_TEXT);
 
   function copyRing() {
     if (ring.length > MAX_COPIED_POINT_COUNT) {
@@ -34,7 +34,7 @@ function RingHeading({ ring, ringIndex }) {
         title={
           ringIndex === 0
             ? t("common.points")
-            : t("detail.points.holeTitle", { number: ringIndex, area: formatArea(holeAreaM2) })
+            : t("detail.points.holeTitle", { number: ringIndex, area: formatHoleArea() })
         }
         action={{ label: t("detail.points.copyAll"), onPress: copyRing }}
       />
@@ -43,7 +43,7 @@ function RingHeading({ ring, ringIndex }) {
 }
 
 /** Lists the outline's vertices, then each hole's. Other props go to SectionList. */
-export function VertexTable({ measurement: { kind, points, holes }, ...listProps }) {
+export function VertexTable({ measurement: { kind, points, holes }, holeAreasM2, ...listProps }) {
   const sections = useMemo(
     () => listRings({ points, holes }).map((ring, ringIndex) => ({ key: String(ringIndex), ringIndex, data: ring })),
     [points, holes],
@@ -53,7 +53,9 @@ export function VertexTable({ measurement: { kind, points, holes }, ...listProps
       testID="vertex-table"
       sections={sections}
       keyExtractor={getVertexKey}
-      renderSectionHeader={({ section }) => <RingHeading ring={section.data} ringIndex={section.ringIndex} />}
+      renderSectionHeader={({ section }) => (
+        <RingHeading ring={section.data} ringIndex={section.ringIndex} holeAreasM2={holeAreasM2} />
+      )}
       renderItem={({ section, index }) => <VertexRow ring={section.data} index={index} isClosed={kind === "area"} />}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
