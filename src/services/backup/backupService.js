@@ -7,13 +7,15 @@ import { scaleProgress } from "../../utils/scaleProgress";
 import { createCheckpoint, throwIfCancelled } from "../../utils/scheduling";
 import { PHOTO_DIRECTORY_PATH } from "../../utils/schemas/librarySchemas";
 import { createTemporaryFileUri, deleteTemporaryFile, pickTemporaryFile, shareTemporaryFile } from "../temporaryFiles";
-import { compressEntry, writeArchive } from "./archiveWriter";
+import { writeArchive } from "./archiveWriter";
 import { inspectBackupFile } from "./inspectBackupFile";
 import { restoreBackup } from "./restoreBackup";
 import { serializeLibrary } from "./serializeLibrary";
 
 // expo-sqlite's default directory. The write-ahead log holds the latest changes.
 const DATABASE_PATHS = [`SQLite/${LIBRARY_DATABASE_NAME}`, `SQLite/${LIBRARY_DATABASE_NAME}-wal`];
+
+const SERIALIZING_SHARE = 0.2;
 
 /** Formats the local time as YYYY-MM-DD-HHMM, which sorts by date and is valid on every file system. */
 function formatFileTimestamp(date) {
@@ -48,14 +50,6 @@ export function createBackupService({ platform, database, photos }) {
     await shareTemporaryFile(platform, { uri, mimeType: "application/zip", title });
   }
 
-  async function compressLibrary(header, { signal, onProgress }) {
-    const { bytes, photos: photoRecords } = await database.runTransaction((transaction) =>
-      serializeLibrary(transaction, header, { signal, onProgress: scaleProgress(onProgress, 0, 0.3) }),
-    );
-    const task = { signal, onProgress: scaleProgress(onProgress, 0.3, 1) };
-    return { baseZipBytes: await compressEntry(DATA_FILE_NAME, bytes, task), photoRecords };
-  }
-
   return {
     countLibraryContents: () => countLibraryContents(database),
 
@@ -69,14 +63,13 @@ export function createBackupService({ platform, database, photos }) {
         createdAt,
         settings: pickValidSettings(settings),
       };
-      const { baseZipBytes, photoRecords } = await compressLibrary(header, {
-        signal,
-        onProgress: scaleProgress(onProgress, 0, 0.4),
-      });
+      const { bytes, photos: photoRecords } = await database.runTransaction((transaction) =>
+        serializeLibrary(transaction, header, { signal, onProgress: scaleProgress(onProgress, 0, SERIALIZING_SHARE) }),
+      );
       const photoPaths = photoRecords.map(({ localUri }) => localUri);
       const files = await listExistingFiles(photoPaths, signal);
-      const task = { signal, onProgress: scaleProgress(onProgress, 0.4, 1) };
-      await shareArchive("Hektami-backup", { baseZipBytes, files }, title, task);
+      const task = { signal, onProgress: scaleProgress(onProgress, SERIALIZING_SHARE, 1) };
+      await shareArchive("Hektami-backup", { document: { path: DATA_FILE_NAME, bytes }, files }, title, task);
       return { createdAt, missingPhotoCount: photoPaths.length - files.length };
     },
 

@@ -13,9 +13,6 @@ const WGS84_WKT =
   'GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137.0,298.257223563]],' +
   'PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]]';
 
-// Without streamFiles, JSZip emits nothing until a whole entry is done, and so cannot be paused.
-const ZIP_OPTIONS = { type: "uint8array", streamFiles: true, compression: "DEFLATE", compressionOptions: { level: 1 } };
-
 /** A Shapefile winds outer rings clockwise and holes counter-clockwise, the reverse of GeoJSON. */
 async function listPolygonParts(feature, passCheckpoint) {
   const polygons = await listPlanarPolygons(feature, passCheckpoint);
@@ -59,10 +56,11 @@ export async function serializeShapefileZip(measurements, { title = "", signal, 
     }
   }
   const chunks = [];
-  await consumeZipStream(zip.generateInternalStream(ZIP_OPTIONS), (chunk, { percent }) => {
+  function appendChunk(chunk, { percent }) {
     chunks.push(chunk);
     onProgress((1 + percent / 100) / 2);
-    return passCheckpoint();
-  });
+  }
+  // Uncompressed, the zip is still smaller than the KML. Without a JIT, compressing would take most of the time.
+  await consumeZipStream(zip.generateInternalStream({ type: "uint8array" }), appendChunk, passCheckpoint);
   return concatenateBytes(chunks);
 }
