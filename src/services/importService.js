@@ -2,7 +2,7 @@ import { noop, sumBy } from "es-toolkit";
 import { assertImportSize } from "../utils/formats/import/limits";
 import { measureShapeInSteps } from "../utils/geometry/geodesic";
 import { isPointInRing } from "../utils/geometry/ring";
-import { findCrossingInSteps } from "../utils/geometry/selfIntersection";
+import { hasSelfIntersectionInSteps } from "../utils/geometry/selfIntersection";
 import { mapInSeries } from "../utils/mapInSeries";
 import { scaleProgress } from "../utils/scaleProgress";
 import { createCheckpoint } from "../utils/scheduling";
@@ -28,7 +28,7 @@ async function detectOutsideHole({ points, holes }, passCheckpoint) {
 
 async function inspectPlot(plot, passCheckpoint, onProgress) {
   const figures = plot.figures ?? (await measureShapeInSteps(plot, passCheckpoint, onProgress));
-  const hasCrossingEdges = (await findCrossingInSteps([plot.points, ...plot.holes], passCheckpoint)) !== null;
+  const hasCrossingEdges = await hasSelfIntersectionInSteps(plot, passCheckpoint);
   const hasOutsideHole = !hasCrossingEdges && (await detectOutsideHole(plot, passCheckpoint));
   const hasUnreadableText = (plot.name + plot.note).includes(REPLACEMENT_CHARACTER);
   return { ...plot, figures, hasCrossingEdges, hasOutsideHole, hasUnreadableText };

@@ -1,7 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { measureHoleAreas } from "../../utils/geometry/geodesic";
-import { listRings } from "../../utils/geometry/ring";
-import { findCrossingInSteps } from "../../utils/geometry/selfIntersection";
+import { hasSelfIntersectionInSteps } from "../../utils/geometry/selfIntersection";
 import { createCheckpoint } from "../../utils/scheduling";
 
 /** Stands for a figure that is still being measured. */
@@ -11,7 +10,7 @@ async function inspectShape(shape, signal) {
   const passCheckpoint = createCheckpoint(signal);
   return {
     holeAreasM2: await measureHoleAreas(shape.holes, passCheckpoint),
-    hasCrossingEdges: shape.kind === "area" && (await findCrossingInSteps(listRings(shape), passCheckpoint)) !== null,
+    hasCrossingEdges: await hasSelfIntersectionInSteps(shape, passCheckpoint),
   };
 }
 

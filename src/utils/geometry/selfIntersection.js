@@ -158,3 +158,8 @@ export function findCrossingInSteps(rings, passCheckpoint) {
 export function hasSelfIntersection({ kind, points, holes = [] }) {
   return kind !== "line" && findCrossing([points, ...holes]) !== null;
 }
+
+/** `hasSelfIntersection` for a shape of any size. */
+export async function hasSelfIntersectionInSteps({ kind, points, holes = [] }, passCheckpoint) {
+  return kind !== "line" && (await findCrossingInSteps([points, ...holes], passCheckpoint)) !== null;
+}

@@ -2,6 +2,7 @@
 // result of `findCrossing`. An edit updates it from the edges that changed, because a geodesic edge is costly.
 import { sumBy } from "es-toolkit";
 import { mapInSeries } from "../mapInSeries";
+import { mapSlices } from "../mapSlices";
 import { createCheckpoint } from "../scheduling";
 import { computeBounds } from "./bounds";
 import { measureEdge, measureSignedRing } from "./geodesic";
@@ -67,12 +68,12 @@ export function updateAnalysis(analysis, previousShape, shape) {
 }
 
 /** Calls `visitPath` with consecutive parts of `ring`, each of which starts at the last vertex of the one before. */
-async function visitPaths(ring, { passCheckpoint, onProgress }, visitPath) {
-  for (let index = 1; index < ring.length; index += CHUNK_VERTEX_COUNT) {
-    visitPath(ring.slice(index - 1, index + CHUNK_VERTEX_COUNT));
-    onProgress?.(index / ring.length);
-    await passCheckpoint();
+function visitPaths(ring, { passCheckpoint, onProgress }, visitPath) {
+  function visitSlice(edgeEnds, startIndex) {
+    visitPath([ring[startIndex], ...edgeEnds]);
+    onProgress?.((startIndex + 1) / ring.length);
   }
+  return mapSlices(ring.slice(1), passCheckpoint, visitSlice, CHUNK_VERTEX_COUNT);
 }
 
 async function measureRingInSteps(ring, task) {

@@ -4,8 +4,6 @@
 //   { type: "skipped", reason }
 // Points are as the file gives them: unchecked, and with NaN for a coordinate that is not a number.
 
-export const POINTS_PER_CHECKPOINT = 4096;
-
 export const createPolygon = (rings) => ({ type: "polygon", rings });
 export const createLine = (points) => ({ type: "line", points });
 export const createSkippedGeometry = (reason) => ({ type: "skipped", reason });

@@ -1,15 +1,9 @@
 import { AppError } from "../../AppError";
 import { mapInSeries } from "../../mapInSeries";
+import { mapSlices } from "../../mapSlices";
 import { convertHtmlToText } from "./convertHtmlToText";
 import { assertSupportedCrs } from "./crs";
-import {
-  createLine,
-  createPolygon,
-  createSkippedGeometry,
-  findProperty,
-  parseDegrees,
-  POINTS_PER_CHECKPOINT,
-} from "./features";
+import { createLine, createPolygon, createSkippedGeometry, findProperty, parseDegrees } from "./features";
 
 const MAX_COLLECTION_DEPTH = 32;
 const GEOMETRY_TYPES = [
@@ -34,16 +28,13 @@ function parseJson(text) {
   }
 }
 
+function readPosition(position) {
+  return Array.isArray(position) ? { lat: parseDegrees(position[1]), lng: parseDegrees(position[0]) } : INVALID_POINT;
+}
+
 async function readPositions(positions, passCheckpoint) {
   const points = [];
-  for (const position of listItems(positions)) {
-    points.push(
-      Array.isArray(position) ? { lat: parseDegrees(position[1]), lng: parseDegrees(position[0]) } : INVALID_POINT,
-    );
-    if (points.length % POINTS_PER_CHECKPOINT === 1) {
-      await passCheckpoint();
-    }
-  }
+  await mapSlices(listItems(positions), passCheckpoint, (slice) => points.push(...slice.map(readPosition)));
   return points;
 }
 

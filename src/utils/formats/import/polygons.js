@@ -3,8 +3,8 @@ import { joinPolygonsAtAntimeridian } from "../../geometry/antimeridian";
 import { wrapLongitude } from "../../geometry/bounds";
 import { measureShapeInSteps } from "../../geometry/geodesic";
 import { isSamePoint } from "../../geometry/ring";
-import { POINTS_PER_CHECKPOINT } from "./features";
 
+const POINTS_PER_CHECKPOINT = 4096;
 const MIN_REMAINING_AREA_M2 = 0.01;
 // Longitudes past 180° describe a plot on the antimeridian or count from 0° to 360°. In a wider ring they are metres.
 const MAX_UNWRAPPED_SPAN_DEG = 10;
